@@ -1,0 +1,16 @@
+import type { Unsubscribe } from '../services/subscription'
+import type { AppStore } from '../store/app_store'
+import { startClockTicker } from './clock_ticker'
+import { startLocalCleanup } from './local_cleanup'
+import { startReminderScheduler } from './reminder_scheduler'
+
+/** Call only after the stored data has loaded: effects write to storage. */
+export function startEffects(store: AppStore): Unsubscribe {
+  const subscriptions = [
+    startClockTicker(store),
+    startLocalCleanup(store),
+    startReminderScheduler(store),
+    store.services.device.onBackground(() => void store.drafts.flushDrafts())
+  ]
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+}

@@ -1,0 +1,39 @@
+import { shallow } from 'zustand/vanilla/shallow'
+import type { Unsubscribe } from '../services/subscription'
+import type { AppState } from '../store/app_state'
+import type { AppStore } from '../store/app_store'
+
+/**
+ * Runs `effect` now and whenever one of its inputs changes. Runs never overlap,
+ * and changes during a run cause one more. `effect` handles its own failures.
+ */
+export function startStoreEffect(
+  store: AppStore,
+  selectInputs: (state: AppState) => unknown[],
+  effect: () => Promise<void>
+): Unsubscribe {
+  let isRunning = false
+  let isStale = false
+
+  async function runEffect(): Promise<void> {
+    isStale = true
+    if (isRunning) return
+    isRunning = true
+    while (isStale) {
+      isStale = false
+      await effect()
+    }
+    isRunning = false
+  }
+
+  const unsubscribe = store.subscribe((state, previousState) => {
+    if (!shallow(selectInputs(state), selectInputs(previousState))) {
+      void runEffect()
+    }
+  })
+  void runEffect()
+  return () => {
+    isStale = false
+    unsubscribe()
+  }
+}

@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react'
+import type { Clock } from './clock/clock'
+import type { DatePickerProps } from './date_picker/date_picker'
+import type { Device } from './device/device'
+import type { Notifier } from './notifier/notifier'
+import type { Photos } from './photos/photos'
+import type { KeyValueStorage } from './storage/storage'
+
+/** Every outside dependency. The entry point decides the implementations. */
+export interface Services {
+  clock: Clock
+  device: Device
+  notifier: Notifier
+  photos: Photos
+  storage: KeyValueStorage
+  DatePicker: ComponentType<DatePickerProps>
+}

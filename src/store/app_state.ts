@@ -1,0 +1,103 @@
+import {
+  getDatePart,
+  type CalendarDate,
+  type LocalDateTime
+} from '../domain/calendar_date'
+import type { HouseholdRecord } from '../domain/data_record'
+import {
+  isPetHistory,
+  type PetDocument,
+  type PetHistory
+} from '../domain/pet_document'
+import { BUILT_IN_PRODUCTS, type Product } from '../domain/product'
+import type { Reminder } from '../domain/reminder'
+import {
+  resolveSettings,
+  type Language,
+  type Settings
+} from '../domain/settings'
+import type { LocalTime } from '../services/clock/clock'
+import type { NotificationPermission } from '../services/notifier/notifier'
+import type { Services } from '../services/services'
+
+interface PetState {
+  /** By pet id, including deleted pets. */
+  documents: ReadonlyMap<string, PetDocument>
+  /** The documents of the visible pets. */
+  histories: PetHistory[]
+}
+
+interface HouseholdState {
+  householdRecords: HouseholdRecord[]
+  /** Built-in and custom products. */
+  products: Product[]
+  settings: Settings
+}
+
+interface TimeState {
+  now: LocalDateTime
+  today: CalendarDate
+  timeZone: string
+}
+
+export interface AppState extends PetState, HouseholdState, TimeState {
+  /** `damaged`: storage answered, but the pets in it could not be read. */
+  loadStatus: 'loading' | 'ready' | 'failed' | 'damaged'
+  skippedRecordCount: number
+  /** Increases on foreground and on Retry. Effects run again when it does. */
+  refreshCount: number
+  reminders: Reminder[]
+  notificationPermission: NotificationPermission
+  hasReminderFailure: boolean
+  hasDraftFailure: boolean
+}
+
+export function derivePetState(
+  documents: ReadonlyMap<string, PetDocument>
+): PetState {
+  return { documents, histories: [...documents.values()].filter(isPetHistory) }
+}
+
+export function deriveHouseholdState(
+  householdRecords: HouseholdRecord[],
+  deviceLanguage: Language
+): HouseholdState {
+  const customProducts = householdRecords.filter(
+    (record) => record.kind === 'product' && !record.deleted
+  )
+  const settingsRecord = householdRecords.find(
+    (record) => record.kind === 'settings'
+  )
+  return {
+    householdRecords,
+    products: [...BUILT_IN_PRODUCTS, ...customProducts],
+    settings: resolveSettings(settingsRecord, deviceLanguage)
+  }
+}
+
+export function deriveTimeState({ now, timeZone }: LocalTime): TimeState {
+  return { now, today: getDatePart(now), timeZone }
+}
+
+export function createInitialState({ clock, device }: Services): AppState {
+  return {
+    ...derivePetState(new Map()),
+    ...deriveHouseholdState([], device.language),
+    ...deriveTimeState(clock.getLocalTime()),
+    loadStatus: 'loading',
+    skippedRecordCount: 0,
+    refreshCount: 0,
+    reminders: [],
+    notificationPermission: 'undetermined',
+    hasReminderFailure: false,
+    hasDraftFailure: false
+  }
+}
+
+export function findHistory(
+  state: AppState,
+  petId: string | undefined
+): PetHistory | undefined {
+  const document = petId === undefined ? undefined : state.documents.get(petId)
+  return isPetHistory(document) ? document : undefined
+}

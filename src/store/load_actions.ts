@@ -1,0 +1,93 @@
+import {
+  isDataRecord,
+  isPetRecord,
+  type HouseholdRecord,
+  type PetRecord
+} from '../domain/data_record'
+import { createPetDocument, type PetDocument } from '../domain/pet_document'
+import { isReminder } from '../domain/reminder'
+import {
+  deriveHouseholdState,
+  derivePetState,
+  deriveTimeState,
+  type AppState
+} from './app_state'
+import type { AppStore } from './app_store'
+import { getPetKey, STORAGE_KEYS } from './record_storage'
+
+function isStoredPetRecord(value: unknown): value is PetRecord {
+  return isDataRecord(value) && isPetRecord(value)
+}
+
+function isStoredHouseholdRecord(value: unknown): value is HouseholdRecord {
+  return isDataRecord(value) && !isPetRecord(value)
+}
+
+async function readPetDocuments({
+  recordStorage
+}: AppStore): Promise<Map<string, PetDocument>> {
+  const petIds = await recordStorage.startLoad()
+  const documents = new Map<string, PetDocument>()
+  const recordLists = await Promise.all(
+    petIds.map((petId) =>
+      recordStorage.readRecords(getPetKey(petId), isStoredPetRecord)
+    )
+  )
+  petIds.forEach((petId, index) => {
+    const records = recordLists[index]
+    if (records?.length) documents.set(petId, createPetDocument(records))
+  })
+  return documents
+}
+
+async function readStoredState(store: AppStore): Promise<Partial<AppState>> {
+  const { recordStorage, services } = store
+  const petState = derivePetState(await readPetDocuments(store))
+  const [householdRecords, reminders] = await Promise.all([
+    recordStorage.readRecords(STORAGE_KEYS.household, isStoredHouseholdRecord),
+    recordStorage.readRecords(STORAGE_KEYS.reminders, isReminder),
+    store.drafts.loadDrafts()
+  ])
+  const { skippedCount, hasReadFailure } = recordStorage.getReadReport()
+  const isDamaged =
+    hasReadFailure || (skippedCount > 0 && petState.histories.length === 0)
+  return {
+    ...petState,
+    ...deriveHouseholdState(householdRecords, services.device.language),
+    reminders,
+    skippedRecordCount: skippedCount,
+    loadStatus: isDamaged ? 'damaged' : 'ready'
+  }
+}
+
+/** Writes nothing. Effects start only when `loadStatus` becomes `ready`. */
+export async function loadStoredData(store: AppStore): Promise<void> {
+  try {
+    store.setState(await readStoredState(store))
+  } catch {
+    store.setState({ loadStatus: 'failed' })
+  }
+}
+
+/** Opens the app with the records that could be read. */
+export function acceptDamagedData(store: AppStore): void {
+  store.setState({ loadStatus: 'ready' })
+}
+
+export function dismissSkippedRecords(store: AppStore): void {
+  store.setState({ skippedRecordCount: 0 })
+}
+
+/** Reads the clock into the state, and returns that state. */
+export function refreshTime(store: AppStore): AppState {
+  store.setState(deriveTimeState(store.services.clock.getLocalTime()))
+  return store.getState()
+}
+
+/** Reads the clock and makes every effect run again. */
+export function refreshApp(store: AppStore): void {
+  store.setState(({ refreshCount }) => ({
+    ...deriveTimeState(store.services.clock.getLocalTime()),
+    refreshCount: refreshCount + 1
+  }))
+}

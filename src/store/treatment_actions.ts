@@ -1,0 +1,133 @@
+import { v4 as createUuid } from 'uuid'
+import { findDose, findRepeatableProduct } from '../domain/history'
+import { createUpdateStamp, hasChangedFields } from '../domain/record'
+import {
+  createProductSnapshot,
+  createTreatmentTombstone,
+  type Treatment,
+  type TreatmentFields
+} from '../domain/treatment'
+import {
+  getTreatmentFormValues,
+  toTreatmentFields,
+  type TreatmentFormValues
+} from '../domain/treatment_form'
+import { ActionError } from './action_error'
+import type { AppStore } from './app_store'
+import { commitPetRecords } from './commit_records'
+import { refreshTime } from './load_actions'
+import { getEditableHistory } from './pet_access'
+
+export interface TreatmentSubmission {
+  petId: string
+  treatmentId: string
+  values: TreatmentFormValues
+  /** The values that the owner changed since the form opened. */
+  changes: Partial<TreatmentFormValues>
+}
+
+async function commitNewTreatment(
+  store: AppStore,
+  { id, petId }: Pick<Treatment, 'id' | 'petId'>,
+  fields: TreatmentFields
+): Promise<Treatment> {
+  const timestamp = store.services.clock.getTimestamp()
+  const treatment: Treatment = {
+    kind: 'treatment',
+    id,
+    petId,
+    ...fields,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    deleted: false
+  }
+  await commitPetRecords(store, petId, [treatment])
+  return treatment
+}
+
+/**
+ * Writes `changes` onto the latest stored treatment. If there is none, because
+ * the treatment is new or another device deleted it, stores `values` as new.
+ */
+export function saveTreatment(
+  store: AppStore,
+  { petId, treatmentId, values, changes }: TreatmentSubmission
+): Promise<void> {
+  return store.enqueue(async () => {
+    const { treatments, tombstones } = getEditableHistory(store, petId)
+    const stored = treatments.find(({ id }) => id === treatmentId)
+    if (!stored) {
+      const wasDeleted = tombstones.some(({ id }) => id === treatmentId)
+      const id = wasDeleted ? createUuid() : treatmentId
+      await commitNewTreatment(store, { id, petId }, toTreatmentFields(values))
+      return
+    }
+    const fields = toTreatmentFields({
+      ...getTreatmentFormValues(stored),
+      ...changes
+    })
+    if (!hasChangedFields(stored, fields)) return
+    const timestamp = store.services.clock.getTimestamp()
+    await commitPetRecords(store, petId, [
+      { ...stored, ...fields, updatedAt: createUpdateStamp(timestamp, stored) }
+    ])
+  })
+}
+
+/** Logs the product today. Returns undefined if it is already logged today. */
+export function logTreatmentAgain(
+  store: AppStore,
+  petId: string,
+  productId: string
+): Promise<Treatment | undefined> {
+  const { today } = refreshTime(store)
+  return store.enqueue(async () => {
+    const history = getEditableHistory(store, petId)
+    const { products } = store.getState()
+    const product = findRepeatableProduct(history, products, productId)
+    if (!product) {
+      throw new ActionError(
+        'productUnavailable',
+        `productId "${productId}" is not available for species "${history.pet.species}"`
+      )
+    }
+    if (findDose(history.treatments, productId, today)) return undefined
+    return commitNewTreatment(
+      store,
+      { id: createUuid(), petId },
+      { ...createProductSnapshot(product), givenDate: today }
+    )
+  })
+}
+
+/** Returns the deleted treatment, which `restoreTreatment` accepts. */
+export function deleteTreatment(
+  store: AppStore,
+  petId: string,
+  treatmentId: string
+): Promise<Treatment | undefined> {
+  return store.enqueue(async () => {
+    const { treatments } = getEditableHistory(store, petId)
+    const treatment = treatments.find(({ id }) => id === treatmentId)
+    if (!treatment) return undefined
+    await commitPetRecords(store, petId, [
+      createTreatmentTombstone(treatment, store.services.clock.getTimestamp())
+    ])
+    return treatment
+  })
+}
+
+export function restoreTreatment(
+  store: AppStore,
+  treatment: Treatment
+): Promise<void> {
+  return store.enqueue(async () => {
+    const { tombstones } = getEditableHistory(store, treatment.petId)
+    const tombstone = tombstones.find(({ id }) => id === treatment.id)
+    if (!tombstone) return
+    const timestamp = store.services.clock.getTimestamp()
+    await commitPetRecords(store, treatment.petId, [
+      { ...treatment, updatedAt: createUpdateStamp(timestamp, tombstone) }
+    ])
+  })
+}
