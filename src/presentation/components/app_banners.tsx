@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { dismissSkippedRecords, refreshApp } from '../../store/load_actions'
+import { useSystemSettingsLink } from '../hooks/use_action'
+import { useAppState, useAppStore } from '../hooks/use_app_store'
+import { useLocale } from '../hooks/use_locale'
+import { spacing } from '../theme/tokens'
+import { Notice } from './notice'
+
+/** Problems that arise in the background, away from any one action. */
+export function AppBanners({
+  hasMargin
+}: {
+  hasMargin?: boolean
+}): ReactElement | null {
+  const { t } = useLocale()
+  const store = useAppStore()
+  const openSystemSettings = useSystemSettingsLink()
+  const isPermissionDenied = useAppState(
+    (state) =>
+      state.notificationPermission === 'denied' && state.settings.remindersOn
+  )
+  const hasReminderFailure = useAppState((state) => state.hasReminderFailure)
+  const hasSkippedRecords = useAppState((state) => state.skippedRecordCount > 0)
+  if (!isPermissionDenied && !hasReminderFailure && !hasSkippedRecords)
+    return null
+
+  return (
+    <View style={[styles.banners, hasMargin && styles.margin]}>
+      {isPermissionDenied && (
+        <Notice
+          tone="warning"
+          icon="bell-off"
+          message={t('banners.permissionDenied')}
+          actions={[
+            { label: t('common.openSettings'), onPress: openSystemSettings }
+          ]}
+        />
+      )}
+      {hasReminderFailure && (
+        <Notice
+          tone="error"
+          message={t('banners.reminderFailure')}
+          actions={[
+            { label: t('common.retry'), onPress: () => refreshApp(store) }
+          ]}
+        />
+      )}
+      {hasSkippedRecords && (
+        <Notice
+          tone="warning"
+          message={t('banners.skippedRecords')}
+          actions={[
+            {
+              label: t('common.dismiss'),
+              onPress: () => dismissSkippedRecords(store)
+            }
+          ]}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.md },
+  margin: { marginBottom: spacing.md }
+})

@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Snackbar } from 'react-native-paper'
+import { AppText } from '../components/app_text'
+import { Button } from '../components/button'
+import { Icon } from '../components/icon'
+import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens'
+import {
+  useSnackbar,
+  useVisibleSnackbar,
+  type VisibleSnackbar
+} from './snackbar_provider'
+
+const SHORT_DURATION_MILLISECONDS = 3_000
+const LONG_DURATION_MILLISECONDS = 8_000
+
+function SnackbarView({
+  id,
+  message,
+  isError,
+  actions
+}: VisibleSnackbar): ReactElement {
+  const { hideSnackbar } = useSnackbar()
+  const { height } = useWindowDimensions()
+
+  return (
+    <Snackbar
+      visible
+      duration={
+        actions || isError
+          ? LONG_DURATION_MILLISECONDS
+          : SHORT_DURATION_MILLISECONDS
+      }
+      onDismiss={() => hideSnackbar(id)}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+      contentStyle={actions && styles.contentWithActions}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ maxHeight: height / 2 }}
+      >
+        <View style={styles.messageRow}>
+          <Icon
+            name={isError ? 'alert-circle' : 'check-circle'}
+            color="onInverseSurface"
+          />
+          <AppText size="label" color="onInverseSurface" style={styles.message}>
+            {message}
+          </AppText>
+        </View>
+        <View style={styles.actions}>
+          {actions?.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              variant="inverse"
+              label={label}
+              onPress={() => {
+                hideSnackbar(id)
+                onPress()
+              }}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </Snackbar>
+  )
+}
+
+/** Displays the snackbar at the bottom of its parent, on the focused page only. */
+export function SnackbarHost(): ReactElement | null {
+  const snackbar = useVisibleSnackbar()
+  const { hideSnackbar } = useSnackbar()
+  const isFocused = useIsFocused()
+  const displayedId = useRef<number>(undefined)
+
+  // A snackbar closes with the page that showed it, so that a stale Undo cannot
+  // appear later.
+  useEffect(() => {
+    if (isFocused) displayedId.current = snackbar?.id
+    else if (displayedId.current) hideSnackbar(displayedId.current)
+  }, [isFocused, snackbar, hideSnackbar])
+
+  return isFocused && snackbar ? (
+    <SnackbarView key={snackbar.id} {...snackbar} />
+  ) : null
+}
+
+const styles = StyleSheet.create({
+  wrapper: {
+    paddingBottom: 0,
+    alignSelf: 'center',
+    maxWidth: MAX_CONTENT_WIDTH
+  },
+  snackbar: { margin: spacing.md },
+  contentWithActions: { marginBottom: spacing.xs },
+  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end'
+  }
+})

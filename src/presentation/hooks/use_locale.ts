@@ -1,0 +1,16 @@
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
+import type { Language } from '../../domain/settings'
+import { i18n } from '../../i18n/translator'
+import { useAppState } from './use_app_store'
+
+export interface Locale {
+  t: TFunction
+  language: Language
+}
+
+export function useLocale(): Locale {
+  const language = useAppState((state) => state.settings.language)
+  const { t } = useTranslation('translation', { i18n, lng: language })
+  return { t, language }
+}

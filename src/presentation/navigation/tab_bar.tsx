@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { AppText } from '../components/app_text'
+import { Icon } from '../components/icon'
+import { Touchable } from '../components/touchable'
+import { useLocale } from '../hooks/use_locale'
+import { createStylesHook } from '../theme/theme'
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  radii,
+  spacing
+} from '../theme/tokens'
+
+const TABS = [
+  { name: 'Pets', icon: 'paw', labelKey: 'tabs.pets' },
+  { name: 'Timeline', icon: 'chart-timeline', labelKey: 'tabs.timeline' },
+  { name: 'Settings', icon: 'cog', labelKey: 'tabs.settings' }
+] as const
+
+export function TabBar({
+  state,
+  navigation,
+  insets
+}: BottomTabBarProps): ReactElement {
+  const { t } = useLocale()
+  const styles = useStyles()
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom, spacing.sm) }
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, icon, labelKey }) => {
+          const isSelected = state.routes[state.index]?.name === name
+          const color = isSelected ? 'primary' : 'textSecondary'
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <Icon name={icon} color={color} size={24} />
+              </View>
+              <AppText
+                size="tab"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={color}
+                isCentered
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {t(labelKey)}
+              </AppText>
+            </Touchable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  tab: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, gap: 2 },
+  pill: { paddingHorizontal: 18, paddingVertical: 3, borderRadius: radii.full },
+  selectedPill: { backgroundColor: colors.primaryContainer }
+}))

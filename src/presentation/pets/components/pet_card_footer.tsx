@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { findProductDueNext } from '../../../domain/history'
+import type { PetHistory } from '../../../domain/pet_document'
+import {
+  findNextDue,
+  getPetStatus,
+  listCoverages
+} from '../../../domain/protection'
+import { AppText } from '../../components/app_text'
+import { Button } from '../../components/button'
+import { SplitRow } from '../../components/layout'
+import { useAppState, useStatusOptions } from '../../hooks/use_app_store'
+import { useCoverageLabels } from '../../hooks/use_coverage_labels'
+import { useLocale } from '../../hooks/use_locale'
+import { spacing } from '../../theme/tokens'
+import { QuickLogButton } from '../../treatments/components/quick_log_button'
+import type { LogAgain } from '../../treatments/use_quick_log'
+
+export interface PetCardProps {
+  history: PetHistory
+  /** The history that chooses the one-tap product. See `useQuickLog`. */
+  pinnedHistory: PetHistory
+  onLog: LogAgain
+}
+
+export function PetCardFooter({
+  history,
+  pinnedHistory,
+  onLog
+}: PetCardProps): ReactElement {
+  const { t } = useLocale()
+  const navigation = useNavigation()
+  const options = useStatusOptions()
+  const products = useAppState((state) => state.products)
+  const getLabels = useCoverageLabels()
+
+  const isDue = getPetStatus(pinnedHistory.treatments, options) !== 'protected'
+  const quickProduct = isDue
+    ? findProductDueNext(pinnedHistory, products)
+    : undefined
+  const quickCoverage = listCoverages(history.treatments).find(
+    ({ treatment }) => treatment.productId === quickProduct?.id
+  )
+  const coverage = quickCoverage ?? findNextDue(history.treatments)
+
+  return (
+    <SplitRow style={styles.footer}>
+      {coverage ? (
+        <View accessible style={styles.due}>
+          <AppText size="label" weight="medium">
+            {getLabels(coverage.coverType, coverage).dueText}
+          </AppText>
+          <AppText size="caption" color="textSecondary">
+            {coverage.treatment.productNameSnapshot}
+          </AppText>
+        </View>
+      ) : (
+        <AppText size="caption" color="textSecondary">
+          {t('pets.noTreatments')}
+        </AppText>
+      )}
+      {quickCoverage && (
+        <QuickLogButton
+          history={history}
+          product={quickCoverage.treatment}
+          onLog={onLog}
+        />
+      )}
+      {isDue && !quickCoverage && (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t('treatment.log')}
+          onPress={() =>
+            navigation.navigate('TreatmentForm', { petId: history.pet.id })
+          }
+        />
+      )}
+    </SplitRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  footer: { rowGap: spacing.sm },
+  due: { maxWidth: '100%' }
+})

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import type { Pet } from '../../../domain/pet'
+import type { PhotoSource } from '../../../services/photos/photos'
+import { Button, IconButton } from '../../components/button'
+import { Notice } from '../../components/notice'
+import { PetAvatar } from '../../components/pet_avatar'
+import { useSystemSettingsLink } from '../../hooks/use_action'
+import { useServices } from '../../hooks/use_app_store'
+import { useLocale } from '../../hooks/use_locale'
+import { createStylesHook } from '../../theme/theme'
+import { spacing } from '../../theme/tokens'
+
+interface PhotoPickerProps {
+  pet: Pick<Pet, 'id' | 'species' | 'photoAttachmentId'>
+  onChange: (attachmentId: string | undefined) => void
+}
+
+export function PhotoPicker({ pet, onChange }: PhotoPickerProps): ReactElement {
+  const { t } = useLocale()
+  const styles = useStyles()
+  const { photos } = useServices()
+  const openSystemSettings = useSystemSettingsLink()
+  const [problem, setProblem] = useState<'denied' | 'failed'>()
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    setProblem(undefined)
+    try {
+      const result = await photos.pickPhoto(source)
+      if (result.status === 'picked') onChange(result.attachmentId)
+      if (result.status === 'denied') setProblem('denied')
+    } catch {
+      setProblem('failed')
+    }
+  }
+
+  const hasPhoto = pet.photoAttachmentId !== undefined
+  return (
+    <>
+      <View style={styles.avatar}>
+        <PetAvatar pet={pet} size={112} />
+        <IconButton
+          label={t(hasPhoto ? 'petEditor.removePhoto' : 'petEditor.addPhoto')}
+          icon={hasPhoto ? 'close' : 'camera'}
+          iconSize={20}
+          color="onPrimary"
+          style={styles.badge}
+          onPress={() => (hasPhoto ? onChange(undefined) : pickPhoto('camera'))}
+        />
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          variant="tonal"
+          icon="camera-outline"
+          label={t('petEditor.takePhoto')}
+          style={styles.button}
+          onPress={() => pickPhoto('camera')}
+        />
+        <Button
+          variant="tonal"
+          icon="image-outline"
+          label={t('petEditor.choosePhoto')}
+          style={styles.button}
+          onPress={() => pickPhoto('library')}
+        />
+      </View>
+      {problem === 'denied' && (
+        <Notice
+          tone="warning"
+          icon="camera-off"
+          message={t('petEditor.cameraDenied')}
+          actions={[
+            { label: t('common.openSettings'), onPress: openSystemSettings }
+          ]}
+        />
+      )}
+      {problem === 'failed' && (
+        <Notice tone="error" message={t('petEditor.photoFailed')} />
+      )}
+    </>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  avatar: { alignSelf: 'center', marginTop: spacing.xs },
+  badge: {
+    position: 'absolute',
+    right: -spacing.sm,
+    bottom: -spacing.xs,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: 10 }
+}))
