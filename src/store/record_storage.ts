@@ -93,7 +93,12 @@ export class RecordStorage {
     await this.writeRecords(getPetKey(petId), records)
     if (this.indexedPetIds.includes(petId)) return
     const petIds = [...this.indexedPetIds, petId]
-    await this.writeRecords(STORAGE_KEYS.petIndex, petIds)
-    this.indexedPetIds = petIds
+    try {
+      await this.writeRecords(STORAGE_KEYS.petIndex, petIds)
+      this.indexedPetIds = petIds
+    } catch {
+      // The save stands: a load finds the pet by its key, and the next write
+      // for `petId` retries the index.
+    }
   }
 }
