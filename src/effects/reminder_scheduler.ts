@@ -56,6 +56,17 @@ function listFired(reminders: Reminder[]): Reminder[] {
   return reminders.filter(({ state }) => state === 'fired')
 }
 
+function findScheduled(
+  reminders: Reminder[],
+  notificationId: string
+): Reminder | undefined {
+  return reminders.find(
+    ({ petId, coverType, state }) =>
+      state === 'scheduled' &&
+      getNotificationId(petId, coverType) === notificationId
+  )
+}
+
 async function cancelReminders(store: AppStore): Promise<void> {
   const { clock, notifier } = store.services
   const { now } = clock.getLocalTime()
@@ -73,16 +84,17 @@ async function scheduleReminders(store: AppStore): Promise<void> {
   const { now, timeZone } = clock.getLocalTime()
   const reminders = advanceReminders(state.reminders, now)
   const plan = planReminders(state.histories, reminders, { now, leadDays })
-  const plannedIds = new Set(
-    plan.map(({ pet, coverage }) =>
-      getNotificationId(pet.id, coverage.coverType)
-    )
+  const plannedIds = plan.map(({ pet, coverage }) =>
+    getNotificationId(pet.id, coverage.coverType)
   )
 
   // A current notification whose time has come is about to be delivered.
   const cancellations = pendingRequests
-    .filter((request) => !plannedIds.has(request.id))
-    .filter((request) => request.fireAt > now || !isCurrent(state, request))
+    .filter(
+      (request) =>
+        !isCurrent(state, request) ||
+        (!plannedIds.includes(request.id) && request.fireAt > now)
+    )
     .map((request) => notifier.cancelNotification(request.id))
   const cancelResults = await Promise.allSettled(cancellations)
 
@@ -112,7 +124,17 @@ async function scheduleReminders(store: AppStore): Promise<void> {
   const scheduled = scheduleResults.flatMap((result) =>
     result.status === 'fulfilled' ? result.value : []
   )
-  await saveReminders(store, [...listFired(reminders), ...scheduled])
+  // A notification that failed to be replaced still fires, so its record stays.
+  const unreplaced = plannedIds
+    .filter((_id, index) => scheduleResults[index]?.status === 'rejected')
+    .flatMap((id) => pendingById.get(id) ?? [])
+    .filter((request) => isCurrent(state, request))
+    .flatMap((request) => findScheduled(reminders, request.id) ?? [])
+  await saveReminders(store, [
+    ...listFired(reminders),
+    ...scheduled,
+    ...unreplaced
+  ])
   const rejection = [...cancelResults, ...scheduleResults].find(
     (result) => result.status === 'rejected'
   )
