@@ -5,10 +5,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { startEffects } from './effects/start_effects'
+import { TextScaleProvider } from './presentation/components/text_scale'
 import { ConfirmProvider } from './presentation/feedback/confirm_provider'
 import { SnackbarProvider } from './presentation/feedback/snackbar_provider'
 import { AppStoreContext } from './presentation/hooks/use_app_store'
-import { FontScaleContext } from './presentation/hooks/use_font_scale'
 import { AppContent } from './presentation/startup/app_content'
 import { ErrorBoundary } from './presentation/startup/error_boundary'
 import { ThemeProvider } from './presentation/theme/theme'
@@ -19,7 +19,6 @@ import { loadStoredData } from './store/load_actions'
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services))
   const isLoaded = useStore(store, (state) => state.loadStatus === 'ready')
-  const fontScale = services.device.useFontScale()
 
   useEffect(() => void loadStoredData(store), [store])
   useEffect(
@@ -29,7 +28,7 @@ export function App({ services }: { services: Services }): ReactElement {
 
   return (
     <AppStoreContext value={store}>
-      <FontScaleContext value={fontScale}>
+      <TextScaleProvider>
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
@@ -46,7 +45,7 @@ export function App({ services }: { services: Services }): ReactElement {
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </FontScaleContext>
+      </TextScaleProvider>
     </AppStoreContext>
   )
 }

@@ -18,6 +18,7 @@ import { compareStrings } from './text'
 export const MAX_SCHEDULED_REMINDERS = 60
 const REMINDER_TIME = '09:00:00'
 const CATCH_UP_DELAY_SECONDS = 30
+const MAX_ZONE_DIFFERENCE_SECONDS = 26 * 3600
 
 /** A notification that iOS accepted. iOS itself keeps no delivery history. */
 export interface Reminder {
@@ -25,6 +26,8 @@ export interface Reminder {
   coverType: CoverType
   expiryDate: CalendarDate
   fireAt: LocalDateTime
+  /** The zone in which it was scheduled. */
+  timeZone: string
   state: 'scheduled' | 'fired'
 }
 
@@ -46,6 +49,7 @@ export function isReminder(value: unknown): value is Reminder {
     isOneOf(value.coverType, COVER_TYPES) &&
     isCalendarDate(value.expiryDate) &&
     typeof value.fireAt === 'string' &&
+    typeof value.timeZone === 'string' &&
     isOneOf(value.state, ['scheduled', 'fired'])
   )
 }
@@ -65,6 +69,26 @@ export function advanceReminders(
     .map((reminder) =>
       reminder.fireAt <= now ? { ...reminder, state: 'fired' } : reminder
     )
+}
+
+/**
+ * After westward travel, the fire time of a delivered reminder can be in the
+ * future again. Such a reminder has left the pending list, so it has fired.
+ */
+export function markFiredBeforeTravel(
+  reminders: Reminder[],
+  pendingIds: string[],
+  { now, timeZone }: { now: LocalDateTime; timeZone: string }
+): Reminder[] {
+  return reminders.map((reminder) => {
+    const hasFired =
+      reminder.timeZone !== timeZone &&
+      !pendingIds.includes(
+        getNotificationId(reminder.petId, reminder.coverType)
+      ) &&
+      countSecondsBetween(now, reminder.fireAt) <= MAX_ZONE_DIFFERENCE_SECONDS
+    return hasFired ? { ...reminder, state: 'fired' } : reminder
+  })
 }
 
 function getReminderTime(date: CalendarDate): LocalDateTime {

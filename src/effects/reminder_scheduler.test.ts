@@ -223,6 +223,15 @@ describe('in Paris', () => {
     ])
   })
 
+  test('a reminder delivered before westward travel does not fire again', async () => {
+    const device = await launchInParis('2027-06-01')
+    jest.setSystemTime(new Date('2027-06-28T15:00:00+02:00'))
+    expect(device.notifier.listDeliveries()).toHaveLength(1)
+    device.services.clock.timeZone = 'America/Los_Angeles'
+    await device.enterForeground()
+    expect(await device.listPending()).toEqual([])
+  })
+
   test('a change of leadDays from 3 to 7 leaves only the new time', async () => {
     const device = await launchInParis('2027-06-01')
     await updateSettings(device.store, { leadDays: 7 })

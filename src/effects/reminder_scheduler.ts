@@ -3,6 +3,7 @@ import { listCoverages } from '../domain/protection'
 import {
   advanceReminders,
   getNotificationId,
+  markFiredBeforeTravel,
   planReminders,
   type Reminder
 } from '../domain/reminder'
@@ -82,7 +83,11 @@ async function scheduleReminders(store: AppStore): Promise<void> {
   const state = store.getState()
   const { leadDays, language } = state.settings
   const { now, timeZone } = clock.getLocalTime()
-  const reminders = advanceReminders(state.reminders, now)
+  const reminders = markFiredBeforeTravel(
+    advanceReminders(state.reminders, now),
+    pendingRequests.map(({ id }) => id),
+    { now, timeZone }
+  )
   const plan = planReminders(state.histories, reminders, { now, leadDays })
   const plannedIds = plan.map(({ pet, coverage }) =>
     getNotificationId(pet.id, coverage.coverType)
@@ -116,7 +121,14 @@ async function scheduleReminders(store: AppStore): Promise<void> {
       const { pet, coverage, fireAt } = planned
       const { coverType, expiryDate } = coverage
       return [
-        { petId: pet.id, coverType, expiryDate, fireAt, state: 'scheduled' }
+        {
+          petId: pet.id,
+          coverType,
+          expiryDate,
+          fireAt,
+          timeZone,
+          state: 'scheduled'
+        }
       ]
     })
   )

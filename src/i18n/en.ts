@@ -12,6 +12,7 @@ export const en = {
     retry: 'Retry',
     save: 'Save',
     undo: 'Undo',
+    search: 'Search',
     clearSearch: 'Clear search',
     dayCount_one: '{{count}} day',
     dayCount_other: '{{count}} days',
@@ -128,7 +129,7 @@ export const en = {
       '{{product}} is already logged for {{name}} on {{date}}.',
     secondDoseConfirm: 'Log second dose',
     discardDraft: 'Discard draft',
-    draftRestored: 'We kept what you hadn’t saved.',
+    draftRestored: 'Your draft was restored.',
     draftFailed:
       'Your draft can’t be kept right now. Save before you close the app.'
   },
@@ -170,7 +171,7 @@ export const en = {
     used: 'Used for {{name}}',
     aliases: 'Also sold as {{names}}',
     custom: 'Custom product',
-    customHint: 'Copy the details from the label on the pack.',
+    customHint: 'Copy these details from the label.',
     noResultsTitle: 'No product found',
     noResultsMessage: {
       dog: 'Only products for dogs are listed. Check the label, then add it as a custom product.',

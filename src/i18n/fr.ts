@@ -15,6 +15,7 @@ export const fr: Translation = {
     retry: 'Réessayer',
     save: 'Enregistrer',
     undo: 'Annuler',
+    search: 'Chercher',
     clearSearch: 'Effacer la recherche',
     dayCount_one: '{{count}} jour',
     dayCount_other: '{{count}} jours',
@@ -66,7 +67,7 @@ export const fr: Translation = {
     addTitle: 'Nouvel animal',
     editTitle: 'Modifier l’animal',
     takePhoto: 'Appareil photo',
-    choosePhoto: 'Photothèque',
+    choosePhoto: 'Mes photos',
     addPhoto: 'Ajouter une photo',
     removePhoto: 'Retirer la photo',
     cameraDenied:
@@ -133,7 +134,7 @@ export const fr: Translation = {
       'Le {{date}}, une dose de {{product}} est déjà notée pour {{name}}.',
     secondDoseConfirm: 'Noter la deuxième dose',
     discardDraft: 'Effacer le brouillon',
-    draftRestored: 'Votre saisie en cours a été conservée.',
+    draftRestored: 'Brouillon retrouvé.',
     draftFailed:
       'Impossible de conserver le brouillon pour l’instant. Enregistrez avant de fermer l’app.'
   },

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
-import { useFontScale } from '../hooks/use_font_scale'
+import { useMaxFontScale } from '../hooks/use_font_scale'
 import { useColors } from '../theme/theme'
 import {
   fonts,
   fontSizes,
   LINE_HEIGHT_RATIO,
-  MAX_SCALED_FONT_SIZE,
   type ColorName
 } from '../theme/tokens'
 
@@ -28,11 +27,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors()
+  const maxFontScale = useMaxFontScale(fontSizes[size])
   return (
     <Text
       // React Native keeps a stale layout when the system text size changes.
-      key={useFontScale()}
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSizes[size]}
+      key={maxFontScale}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles[size],
         { fontFamily: fonts[weight], color: colors[color] },
@@ -47,6 +47,7 @@ export function AppText({
 function createSizeStyle(size: TextSize): TextStyle {
   return {
     flexShrink: 1,
+    minWidth: 0,
     fontSize: fontSizes[size],
     lineHeight: Math.round(fontSizes[size] * LINE_HEIGHT_RATIO)
   }

@@ -56,7 +56,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 420,
     alignSelf: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
     gap: spacing.sm
   },

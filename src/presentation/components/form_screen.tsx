@@ -43,9 +43,7 @@ export function FormScreen({
       <Footer
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {form.submitError && (
-          <Notice tone="error" message={form.submitError} isPinned />
-        )}
+        {form.submitError && <Notice tone="error" message={form.submitError} />}
         <Button
           label={submitLabel ?? t('common.save')}
           isBusy={form.isSubmitting}

@@ -5,15 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLocale } from '../hooks/use_locale'
 import type { IconName } from '../theme/icons'
 import { createStylesHook } from '../theme/theme'
-import {
-  MAX_BAR_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing
-} from '../theme/tokens'
+import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens'
 import { AppText } from './app_text'
 import { IconButton } from './button'
 import { Column } from './layout'
+import { PinnedView } from './text_scale'
 import { Touchable } from './touchable'
 
 export interface HeaderAction {
@@ -45,11 +41,7 @@ function BackButton({ kind }: { kind: 'back' | 'cancel' }): ReactElement {
   }
   return (
     <Touchable style={styles.cancel} onPress={() => navigation.goBack()}>
-      <AppText
-        size="label"
-        color="onHeader"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <AppText size="label" color="onHeader">
         {t('common.cancel')}
       </AppText>
     </Touchable>
@@ -64,8 +56,8 @@ export function Header({
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
-    <View
-      testID="header-bar"
+    <PinnedView
+      kind="navigation"
       style={[styles.bar, { paddingTop: Math.max(insets.top, spacing.sm) }]}
     >
       <View style={styles.side}>
@@ -79,7 +71,6 @@ export function Header({
             weight="semibold"
             color="onHeader"
             isCentered
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -90,7 +81,7 @@ export function Header({
           <IconButton key={action.label} color="onHeader" {...action} />
         ))}
       </View>
-    </View>
+    </PinnedView>
   )
 }
 

@@ -1,9 +1,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useFontScale } from '../hooks/use_font_scale'
 import type { IconName } from '../theme/icons'
 import { useColors } from '../theme/theme'
 import { radii, type ColorName } from '../theme/tokens'
+
+const MAX_ICON_SCALE = 1.4
 
 interface IconProps {
   name: IconName
@@ -18,11 +21,12 @@ export function Icon({
   size = 20
 }: IconProps): ReactElement {
   const colors = useColors()
+  const scale = Math.min(MAX_ICON_SCALE, Math.max(1, useFontScale()))
   return (
     <MaterialCommunityIcons
       aria-hidden
       name={name}
-      size={size}
+      size={size * scale}
       color={colors[color]}
     />
   )

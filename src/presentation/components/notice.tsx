@@ -4,13 +4,7 @@ import { useAnnouncement } from '../hooks/use_announcement'
 import { useIsLargeText } from '../hooks/use_font_scale'
 import type { IconName } from '../theme/icons'
 import { useColors } from '../theme/theme'
-import {
-  MAX_BAR_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  type ColorName
-} from '../theme/tokens'
+import { MIN_TOUCH_SIZE, radii, spacing, type ColorName } from '../theme/tokens'
 import { AppText } from './app_text'
 import { Icon } from './icon'
 import { Touchable } from './touchable'
@@ -53,8 +47,6 @@ interface NoticeProps {
   message: string
   icon?: IconName
   actions?: { label: string; onPress: () => void }[]
-  /** True in a bar that does not scroll, where the text must grow less. */
-  isPinned?: boolean
   children?: ReactNode
 }
 
@@ -63,7 +55,6 @@ export function Notice({
   message,
   icon,
   actions,
-  isPinned,
   children
 }: NoticeProps): ReactElement {
   const colors = useColors()
@@ -72,29 +63,31 @@ export function Notice({
   useAnnouncement(tone === 'error' ? message : undefined)
 
   return (
-    <View
-      testID={isPinned ? 'pinned-notice' : undefined}
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.messageRow}>
         {!isLargeText && (
           <Icon name={icon ?? TONES[tone].icon} color={content} size={18} />
         )}
-        <AppText
-          size="caption"
-          weight="medium"
-          color={content}
-          {...(isPinned && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })}
-        >
+        <AppText size="caption" weight="medium" color={content}>
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.details}>{children}</View>}
       {actions && (
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
-            <Touchable key={label} style={styles.action} onPress={onPress}>
-              <AppText size="label" weight="semibold" color={content}>
+            <Touchable
+              key={label}
+              hitSlop={ACTION_HIT_SLOP}
+              style={styles.action}
+              onPress={onPress}
+            >
+              <AppText
+                size="caption"
+                weight="semibold"
+                color={content}
+                style={styles.actionLabel}
+              >
                 {label}
               </AppText>
             </Touchable>
@@ -105,26 +98,32 @@ export function Notice({
   )
 }
 
+const ACTION_HEIGHT = 20
+const ACTION_HIT_SLOP = (MIN_TOUCH_SIZE - ACTION_HEIGHT) / 2
+
 const styles = StyleSheet.create({
   notice: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    padding: spacing.md,
     gap: spacing.sm,
     borderRadius: radii.field
   },
-  messageRow: { flexDirection: 'row', gap: spacing.sm },
+  messageRow: { maxWidth: '100%', flexDirection: 'row', gap: spacing.sm },
+  details: { width: '100%' },
   actions: {
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.lg,
-    marginTop: -spacing.md,
-    marginBottom: -spacing.sm
+    gap: spacing.xl
   },
   action: {
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: ACTION_HEIGHT,
     maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs
-  }
+    justifyContent: 'center'
+  },
+  actionLabel: { textDecorationLine: 'underline' }
 })

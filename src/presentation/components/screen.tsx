@@ -6,6 +6,7 @@ import { createStylesHook } from '../theme/theme'
 import { spacing } from '../theme/tokens'
 import { Header, type HeaderProps } from './header'
 import { Column } from './layout'
+import { PinnedView } from './text_scale'
 
 interface ScreenProps extends HeaderProps {
   children?: ReactNode
@@ -35,7 +36,8 @@ export function Footer({ children, ...props }: ViewProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
-    <View
+    <PinnedView
+      kind="action"
       style={[
         styles.footer,
         { paddingBottom: Math.max(insets.bottom, spacing.md) }
@@ -43,7 +45,7 @@ export function Footer({ children, ...props }: ViewProps): ReactElement {
       {...props}
     >
       <Column style={styles.footerContent}>{children}</Column>
-    </View>
+    </PinnedView>
   )
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
+import { useIsLargeText, useMaxFontScale } from '../hooks/use_font_scale'
 import { useLocale } from '../hooks/use_locale'
 import { createStylesHook, useAppColorScheme, useColors } from '../theme/theme'
 import { fonts, fontSizes, radii, spacing } from '../theme/tokens'
@@ -17,6 +18,7 @@ function ThemedInput({ style, ...props }: InputProps): ReactElement {
     <TextInput
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primary}
+      maxFontSizeMultiplier={useMaxFontScale(fontSizes.body)}
       keyboardAppearance={useAppColorScheme()}
       style={[useStyles().input, style]}
       {...props}
@@ -69,12 +71,14 @@ export function SearchField({
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   const outlineStyle = useOutlineStyle({ isActive: isFocused })
+  // A placeholder cannot wrap.
+  const visiblePlaceholder = useIsLargeText() ? t('common.search') : placeholder
   return (
     <View style={[outlineStyle, styles.search]}>
       <Icon name="magnify" size={22} />
       <ThemedInput
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={visiblePlaceholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

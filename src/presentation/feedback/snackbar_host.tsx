@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { AppText } from '../components/app_text'
 import { Button } from '../components/button'
 import { Icon } from '../components/icon'
+import { PinnedView } from '../components/text_scale'
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens'
 import {
   useSnackbar,
@@ -22,7 +23,6 @@ function SnackbarView({
   actions
 }: VisibleSnackbar): ReactElement {
   const { hideSnackbar } = useSnackbar()
-  const { height } = useWindowDimensions()
 
   return (
     <Snackbar
@@ -37,10 +37,7 @@ function SnackbarView({
       style={styles.snackbar}
       contentStyle={actions && styles.contentWithActions}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ maxHeight: height / 2 }}
-      >
+      <PinnedView kind="action">
         <View style={styles.messageRow}>
           <Icon
             name={isError ? 'alert-circle' : 'check-circle'}
@@ -63,7 +60,7 @@ function SnackbarView({
             />
           ))}
         </View>
-      </ScrollView>
+      </PinnedView>
     </Snackbar>
   )
 }

@@ -3,15 +3,11 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { AppText } from '../components/app_text'
 import { Icon } from '../components/icon'
+import { PinnedView } from '../components/text_scale'
 import { Touchable } from '../components/touchable'
 import { useLocale } from '../hooks/use_locale'
 import { createStylesHook } from '../theme/theme'
-import {
-  MAX_BAR_FONT_SCALE,
-  MAX_CONTENT_WIDTH,
-  radii,
-  spacing
-} from '../theme/tokens'
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens'
 
 const TABS = [
   { name: 'Pets', icon: 'paw', labelKey: 'tabs.pets' },
@@ -33,7 +29,7 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.sm) }
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <PinnedView kind="navigation" role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon, labelKey }) => {
           const isSelected = state.routes[state.index]?.name === name
           const color = isSelected ? 'primary' : 'textSecondary'
@@ -54,14 +50,13 @@ export function TabBar({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={color}
                 isCentered
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {t(labelKey)}
               </AppText>
             </Touchable>
           )
         })}
-      </View>
+      </PinnedView>
     </View>
   )
 }

@@ -92,11 +92,11 @@ export const fontSizes = {
 
 export const LINE_HEIGHT_RATIO = 1.4
 
-/** Body text reaches this size at the largest system setting. Titles stop there. */
-export const MAX_SCALED_FONT_SIZE = 57
+/** Text stops growing where a ten-letter word would no longer fit on a line. */
+export const MAX_FONT_SIZE_PER_WIDTH = 0.135
 
-/** The header and tab bars stay on screen, so their text grows less, as in iOS. */
-export const MAX_BAR_FONT_SCALE = 1.35
+/** The largest text size multiplier in the parts of a page that do not scroll. */
+export const FONT_SCALE_LIMITS = { navigation: 1.35, action: 2 } as const
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
 

@@ -13,10 +13,14 @@ import { Button } from '../../components/button'
 import { SplitRow } from '../../components/layout'
 import { useAppState, useStatusOptions } from '../../hooks/use_app_store'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
+import { useFontScale } from '../../hooks/use_font_scale'
 import { useLocale } from '../../hooks/use_locale'
 import { spacing } from '../../theme/tokens'
 import { QuickLogButton } from '../../treatments/components/quick_log_button'
 import type { LogAgain } from '../../treatments/use_quick_log'
+
+/** Below this width for the due date, the button moves to its own line. */
+const MIN_DUE_WIDTH = 110
 
 export interface PetCardProps {
   history: PetHistory
@@ -35,6 +39,7 @@ export function PetCardFooter({
   const options = useStatusOptions()
   const products = useAppState((state) => state.products)
   const getLabels = useCoverageLabels()
+  const fontScale = useFontScale()
 
   const isDue = getPetStatus(pinnedHistory.treatments, options) !== 'protected'
   const quickProduct = isDue
@@ -48,7 +53,10 @@ export function PetCardFooter({
   return (
     <SplitRow style={styles.footer}>
       {coverage ? (
-        <View accessible style={styles.due}>
+        <View
+          accessible
+          style={[styles.due, { flexBasis: MIN_DUE_WIDTH * fontScale }]}
+        >
           <AppText size="label" weight="medium">
             {getLabels(coverage.coverType, coverage).dueText}
           </AppText>
@@ -84,5 +92,5 @@ export function PetCardFooter({
 
 const styles = StyleSheet.create({
   footer: { rowGap: spacing.sm },
-  due: { maxWidth: '100%' }
+  due: { flexGrow: 1, flexShrink: 1 }
 })
