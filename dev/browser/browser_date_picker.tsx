@@ -14,6 +14,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
       max={props.maximumDate}
       style={{
         padding: 12,
+        background: 'transparent',
         border: `2px solid ${props.accentColor}`,
         borderRadius: 12,
         font: `16px ${fonts.regular}`,
