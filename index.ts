@@ -4,21 +4,28 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import * as SplashScreen from 'expo-splash-screen'
 import { createElement } from 'react'
+import { storeKit } from './modules/store-kit'
 import { App } from './src/app'
+import { createStoreKitBilling } from './src/services/billing/store_kit_billing'
 import { systemClock } from './src/services/clock/system_clock'
 import { IosDatePicker } from './src/services/date_picker/ios_date_picker'
 import { iosDevice } from './src/services/device/ios_device'
 import { createIosNotifier } from './src/services/notifier/ios_notifier'
+import { iosPdfExporter } from './src/services/pdf/ios_pdf_exporter'
+import { IosPdfViewer } from './src/services/pdf/ios_pdf_viewer'
 import { iosPhotos } from './src/services/photos/ios_photos'
 import type { Services } from './src/services/services'
 
 const services: Services = {
+  billing: createStoreKitBilling(storeKit),
   clock: systemClock,
   device: iosDevice,
   notifier: createIosNotifier(systemClock),
+  pdfExporter: iosPdfExporter,
   photos: iosPhotos,
   storage: AsyncStorage,
-  DatePicker: IosDatePicker
+  DatePicker: IosDatePicker,
+  PdfViewer: IosPdfViewer
 }
 
 void SplashScreen.preventAutoHideAsync()

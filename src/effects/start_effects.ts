@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../services/subscription'
 import type { AppStore } from '../store/app_store'
 import { startClockTicker } from './clock_ticker'
+import { startEntitlementMonitor } from './entitlement_monitor'
 import { startLocalCleanup } from './local_cleanup'
 import { startReminderScheduler } from './reminder_scheduler'
 
@@ -8,6 +9,7 @@ import { startReminderScheduler } from './reminder_scheduler'
 export function startEffects(store: AppStore): Unsubscribe {
   const subscriptions = [
     startClockTicker(store),
+    startEntitlementMonitor(store),
     startLocalCleanup(store),
     startReminderScheduler(store),
     store.services.device.onBackground(() => void store.drafts.flushDrafts())

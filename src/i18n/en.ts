@@ -216,6 +216,14 @@ export const en = {
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' }
   },
+  widget: {
+    allProtected: 'All protected',
+    lockedTitle: 'Widget locked',
+    lockedDetail: 'Tap to unlock',
+    emptyTitle: 'No doses yet',
+    emptyDetail: 'Tap to log one',
+    dueDate: 'Due {{date}}'
+  },
   notification: {
     title: {
       flea: '{{name}}: flea dose due {{date}}',

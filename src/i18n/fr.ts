@@ -226,6 +226,14 @@ export const fr: Translation = {
     theme: 'Thème',
     themes: { system: 'Système', light: 'Clair', dark: 'Sombre' }
   },
+  widget: {
+    allProtected: 'Tout est à jour',
+    lockedTitle: 'Widget verrouillé',
+    lockedDetail: 'Touchez pour l’activer',
+    emptyTitle: 'Aucune dose',
+    emptyDetail: 'Touchez pour en noter',
+    dueDate: 'Échéance : {{date}}'
+  },
   notification: {
     title: {
       flea: '{{name}} : dose contre les puces le {{date}}',

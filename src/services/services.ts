@@ -1,17 +1,22 @@
 import type { ComponentType } from 'react'
+import type { Billing } from './billing/billing'
 import type { Clock } from './clock/clock'
 import type { DatePickerProps } from './date_picker/date_picker'
 import type { Device } from './device/device'
 import type { Notifier } from './notifier/notifier'
+import type { PdfExporter, PdfViewerProps } from './pdf/pdf_exporter'
 import type { Photos } from './photos/photos'
 import type { KeyValueStorage } from './storage/storage'
 
 /** Every outside dependency. The entry point decides the implementations. */
 export interface Services {
+  billing: Billing
   clock: Clock
   device: Device
   notifier: Notifier
+  pdfExporter: PdfExporter
   photos: Photos
   storage: KeyValueStorage
   DatePicker: ComponentType<DatePickerProps>
+  PdfViewer: ComponentType<PdfViewerProps>
 }

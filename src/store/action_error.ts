@@ -1,6 +1,6 @@
-export type ActionErrorCode = 'petDeleted' | 'productUnavailable'
+export type ActionErrorCode = 'locked' | 'petDeleted' | 'productUnavailable'
 
-/** A refusal by a rule of the app. Each `code` has a translated message. */
+/** A refusal by a rule of the app. The owner sees a message for its `code`, or the Unlock sheet. */
 export class ActionError extends Error {
   constructor(
     readonly code: ActionErrorCode,

@@ -4,6 +4,7 @@ import {
   type LocalDateTime
 } from '../domain/calendar_date'
 import type { HouseholdRecord } from '../domain/data_record'
+import { LOCKED_ENTITLEMENT, type Entitlement } from '../domain/entitlement'
 import {
   isPetHistory,
   type PetDocument,
@@ -46,6 +47,7 @@ export interface AppState extends PetState, HouseholdState, TimeState {
   skippedRecordCount: number
   /** Increases on foreground and on Retry. Effects run again when it does. */
   refreshCount: number
+  entitlement: Entitlement
   reminders: Reminder[]
   notificationPermission: NotificationPermission
   hasReminderFailure: boolean
@@ -87,6 +89,7 @@ export function createInitialState({ clock, device }: Services): AppState {
     loadStatus: 'loading',
     skippedRecordCount: 0,
     refreshCount: 0,
+    entitlement: LOCKED_ENTITLEMENT,
     reminders: [],
     notificationPermission: 'undetermined',
     hasReminderFailure: false,

@@ -4,6 +4,7 @@ import {
   type HouseholdRecord,
   type PetRecord
 } from '../domain/data_record'
+import { isEntitlement, LOCKED_ENTITLEMENT } from '../domain/entitlement'
 import { createPetDocument, type PetDocument } from '../domain/pet_document'
 import { isReminder } from '../domain/reminder'
 import {
@@ -43,8 +44,9 @@ async function readPetDocuments({
 async function readStoredState(store: AppStore): Promise<Partial<AppState>> {
   const { recordStorage, services } = store
   const petState = derivePetState(await readPetDocuments(store))
-  const [householdRecords, reminders] = await Promise.all([
+  const [householdRecords, entitlements, reminders] = await Promise.all([
     recordStorage.readRecords(STORAGE_KEYS.household, isStoredHouseholdRecord),
+    recordStorage.readRecords(STORAGE_KEYS.entitlement, isEntitlement),
     recordStorage.readRecords(STORAGE_KEYS.reminders, isReminder),
     store.drafts.loadDrafts()
   ])
@@ -54,6 +56,7 @@ async function readStoredState(store: AppStore): Promise<Partial<AppState>> {
   return {
     ...petState,
     ...deriveHouseholdState(householdRecords, services.device.language),
+    entitlement: entitlements[0] ?? LOCKED_ENTITLEMENT,
     reminders,
     skippedRecordCount: skippedCount,
     loadStatus: isDamaged ? 'damaged' : 'ready'

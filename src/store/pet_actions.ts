@@ -1,3 +1,4 @@
+import { canAddPet } from '../domain/entitlement'
 import {
   getPetFormValues,
   toPetFields,
@@ -5,6 +6,7 @@ import {
 } from '../domain/pet'
 import { createUpdateStamp, hasChangedFields } from '../domain/record'
 import { createTreatmentTombstone } from '../domain/treatment'
+import { ActionError } from './action_error'
 import { findHistory } from './app_state'
 import type { AppStore } from './app_store'
 import { commitPetRecords } from './commit_records'
@@ -17,6 +19,12 @@ export function addPet(
   values: PetFormValues
 ): Promise<void> {
   return store.enqueue(async () => {
+    if (!canAddPet(store.getState())) {
+      throw new ActionError(
+        'locked',
+        'addPet: a second pet requires the unlock'
+      )
+    }
     const timestamp = store.services.clock.getTimestamp()
     await commitPetRecords(store, petId, [
       {

@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '../services/storage/storage'
 export const STORAGE_KEYS = {
   petIndex: 'pawrasol:pet-index',
   household: 'pawrasol:household',
+  entitlement: 'pawrasol:entitlement',
   reminders: 'pawrasol:reminders',
   drafts: 'pawrasol:drafts'
 } as const

@@ -32,7 +32,7 @@ export function createDose(daysAgo: number, fields?: Partial<Treatment>) {
 
 export function createTestServices(
   records: DataRecord[] = [],
-  views?: NativeViews
+  views?: Partial<NativeViews>
 ) {
   const services = createFakeServices(views)
   services.clock.timeZone = 'America/New_York'

@@ -7,7 +7,9 @@ import { useLocale } from './use_locale'
 export function useErrorHandler(): (error: unknown) => string | undefined {
   const { t } = useLocale()
   return (error) =>
-    t(`errors.${error instanceof ActionError ? error.code : 'saveFailed'}`)
+    t(
+      `errors.${error instanceof ActionError && error.code !== 'locked' ? error.code : 'saveFailed'}`
+    )
 }
 
 /** Returns a function that runs a store action and shows its failure. */
