@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import * as SplashScreen from 'expo-splash-screen'
 import { createElement } from 'react'
+import { iCloudDocuments } from './modules/icloud-documents'
 import { storeKit } from './modules/store-kit'
 import { App } from './src/app'
 import { createStoreKitBilling } from './src/services/billing/store_kit_billing'
@@ -15,6 +16,8 @@ import { iosPdfExporter } from './src/services/pdf/ios_pdf_exporter'
 import { IosPdfViewer } from './src/services/pdf/ios_pdf_viewer'
 import { iosPhotos } from './src/services/photos/ios_photos'
 import type { Services } from './src/services/services'
+import { createICloudSyncStore } from './src/services/sync/icloud_sync_store'
+import { createIosWidget } from './src/services/widget/ios_widget'
 
 const services: Services = {
   billing: createStoreKitBilling(storeKit),
@@ -24,6 +27,8 @@ const services: Services = {
   pdfExporter: iosPdfExporter,
   photos: iosPhotos,
   storage: AsyncStorage,
+  syncStore: createICloudSyncStore(iCloudDocuments, AsyncStorage),
+  widget: createIosWidget(),
   DatePicker: IosDatePicker,
   PdfViewer: IosPdfViewer
 }

@@ -3,6 +3,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker'
 import { v4 as createUuid } from 'uuid'
 import type { Photos } from '../../src/services/photos/photos'
 
+const DATA_URI_PREFIX = 'data:image/jpeg;base64,'
+
 function getPhotoKey(attachmentId: string): string {
   return `dev:photo:${attachmentId}`
 }
@@ -20,14 +22,17 @@ export const browserPhotos: Photos = {
       base64: true
     })
     const attachmentId = createUuid()
-    localStorage.setItem(
-      getPhotoKey(attachmentId),
-      `data:image/jpeg;base64,${base64}`
-    )
+    localStorage.setItem(getPhotoKey(attachmentId), DATA_URI_PREFIX + base64)
     return { status: 'picked', attachmentId }
   },
   getPhotoUri: (attachmentId) =>
     localStorage.getItem(getPhotoKey(attachmentId)) ?? undefined,
+  readPhoto: async (attachmentId) =>
+    localStorage
+      .getItem(getPhotoKey(attachmentId))
+      ?.slice(DATA_URI_PREFIX.length),
+  writePhoto: async (attachmentId, base64) =>
+    localStorage.setItem(getPhotoKey(attachmentId), DATA_URI_PREFIX + base64),
   deletePhoto: async (attachmentId) =>
     localStorage.removeItem(getPhotoKey(attachmentId))
 }

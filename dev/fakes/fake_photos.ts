@@ -4,6 +4,9 @@ import type {
   PhotoSource
 } from '../../src/services/photos/photos'
 
+/** The first three bytes of a JPEG. */
+export const FAKE_PHOTO_BASE64 = '/9j/'
+
 /** Every pick succeeds at once, unless the camera is denied. */
 export class FakePhotos implements Photos {
   isCameraDenied = false
@@ -23,6 +26,14 @@ export class FakePhotos implements Photos {
     return this.attachmentIds.has(attachmentId)
       ? `${this.directoryUri}/${attachmentId}.jpg`
       : undefined
+  }
+
+  async readPhoto(attachmentId: string): Promise<string | undefined> {
+    return this.attachmentIds.has(attachmentId) ? FAKE_PHOTO_BASE64 : undefined
+  }
+
+  async writePhoto(attachmentId: string): Promise<void> {
+    this.attachmentIds.add(attachmentId)
   }
 
   async deletePhoto(attachmentId: string): Promise<void> {

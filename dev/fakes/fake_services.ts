@@ -5,6 +5,8 @@ import { FakeDevice } from './fake_device'
 import { FakeNotifier } from './fake_notifier'
 import { FakePdfExporter } from './fake_pdf_exporter'
 import { FakePhotos } from './fake_photos'
+import { FakeSyncStore } from './fake_sync_store'
+import { FakeWidget } from './fake_widget'
 import { MemoryStorage } from './memory_storage'
 
 export interface FakeServices extends Services {
@@ -15,6 +17,8 @@ export interface FakeServices extends Services {
   pdfExporter: FakePdfExporter
   photos: FakePhotos
   storage: MemoryStorage
+  syncStore: FakeSyncStore
+  widget: FakeWidget
 }
 
 export type NativeViews = Pick<Services, 'DatePicker' | 'PdfViewer'>
@@ -37,6 +41,8 @@ export function createFakeServices(views?: Partial<NativeViews>): FakeServices {
     notifier: new FakeNotifier(clock),
     pdfExporter: new FakePdfExporter(),
     photos: new FakePhotos(),
-    storage: new MemoryStorage()
+    storage: new MemoryStorage(),
+    syncStore: new FakeSyncStore(),
+    widget: new FakeWidget()
   }
 }

@@ -134,3 +134,9 @@ export function isDataRecord(value: unknown): value is DataRecord {
 export function isPetRecord(record: DataRecord): record is PetRecord {
   return record.kind === 'pet' || record.kind === 'treatment'
 }
+
+export function getPhotoId(record: DataRecord): string | undefined {
+  return record.kind === 'pet' && !record.deleted
+    ? record.photoAttachmentId
+    : undefined
+}

@@ -1,5 +1,6 @@
 import type { PetRecord } from './data_record'
 import type { Pet, PetTombstone } from './pet'
+import { selectRestorableNotes, type ReplacedNote } from './replaced_note'
 import { compareStrings } from './text'
 import type { Treatment, TreatmentTombstone } from './treatment'
 
@@ -10,6 +11,8 @@ export interface PetDocument {
   /** Newest first. */
   treatments: Treatment[]
   tombstones: TreatmentTombstone[]
+  /** Oldest first. They are stored with the records, but never synced. */
+  replacedNotes: ReplacedNote[]
 }
 
 /** The document of a pet that the owner can see. */
@@ -20,7 +23,8 @@ export interface PetHistory extends PetDocument {
 export const EMPTY_PET_DOCUMENT: PetDocument = {
   pet: undefined,
   treatments: [],
-  tombstones: []
+  tombstones: [],
+  replacedNotes: []
 }
 
 export function isPetHistory(
@@ -52,11 +56,15 @@ export function listPetRecords(document: PetDocument): PetRecord[] {
 }
 
 /** `records` must have distinct ids. */
-export function createPetDocument(records: PetRecord[]): PetDocument {
+export function createPetDocument(
+  records: PetRecord[],
+  replacedNotes: ReplacedNote[] = []
+): PetDocument {
   const document: PetDocument = {
     pet: undefined,
     treatments: [],
-    tombstones: []
+    tombstones: [],
+    replacedNotes: []
   }
   for (const record of records) {
     if (record.kind === 'pet') document.pet = record
@@ -64,7 +72,22 @@ export function createPetDocument(records: PetRecord[]): PetDocument {
     else document.treatments.push(record)
   }
   document.treatments.sort(compareNewestFirst)
+  document.replacedNotes = selectRestorableNotes(
+    replacedNotes,
+    document.treatments
+  )
   return document
+}
+
+/** Returns `document` with `records` added, or replacing those of the same id. */
+export function updatePetDocument(
+  document: PetDocument,
+  records: PetRecord[]
+): PetDocument {
+  return createPetDocument(
+    upsertRecords(listPetRecords(document), records),
+    document.replacedNotes
+  )
 }
 
 /** Returns `stored` with `records` added, or replacing those of the same id. */

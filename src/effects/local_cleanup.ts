@@ -1,10 +1,6 @@
 import type { Unsubscribe } from '../services/subscription'
-import type { AppState } from '../store/app_state'
+import { listPhotoIds } from '../store/app_state'
 import type { AppStore } from '../store/app_store'
-
-function listPhotoIds({ histories }: AppState): string[] {
-  return histories.flatMap(({ pet }) => pet.photoAttachmentId ?? [])
-}
 
 /** Removes the drafts and photos of records that were replaced or deleted. */
 export function startLocalCleanup(store: AppStore): Unsubscribe {

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow'
 import type { Unsubscribe } from '../services/subscription'
 import type { AppState } from '../store/app_state'
 import type { AppStore } from '../store/app_store'
+import { createCoalescedTask } from './coalesced_task'
 
 /**
  * Runs `effect` now and whenever one of its inputs changes. Runs never overlap,
@@ -12,28 +13,13 @@ export function startStoreEffect(
   selectInputs: (state: AppState) => unknown[],
   effect: () => Promise<void>
 ): Unsubscribe {
-  let isRunning = false
-  let isStale = false
-
-  async function runEffect(): Promise<void> {
-    isStale = true
-    if (isRunning) return
-    isRunning = true
-    while (isStale) {
-      isStale = false
-      await effect()
-    }
-    isRunning = false
-  }
-
+  const { requestRun, stopRuns } = createCoalescedTask(effect)
   const unsubscribe = store.subscribe((state, previousState) => {
-    if (!shallow(selectInputs(state), selectInputs(previousState))) {
-      void runEffect()
-    }
+    if (!shallow(selectInputs(state), selectInputs(previousState))) requestRun()
   })
-  void runEffect()
+  requestRun()
   return () => {
-    isStale = false
+    stopRuns()
     unsubscribe()
   }
 }

@@ -7,6 +7,8 @@ import type { Notifier } from './notifier/notifier'
 import type { PdfExporter, PdfViewerProps } from './pdf/pdf_exporter'
 import type { Photos } from './photos/photos'
 import type { KeyValueStorage } from './storage/storage'
+import type { SyncStore } from './sync/sync_store'
+import type { Widget } from './widget/widget'
 
 /** Every outside dependency. The entry point decides the implementations. */
 export interface Services {
@@ -17,6 +19,8 @@ export interface Services {
   pdfExporter: PdfExporter
   photos: Photos
   storage: KeyValueStorage
+  syncStore: SyncStore
+  widget: Widget
   DatePicker: ComponentType<DatePickerProps>
   PdfViewer: ComponentType<PdfViewerProps>
 }

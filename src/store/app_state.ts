@@ -20,6 +20,7 @@ import {
 import type { LocalTime } from '../services/clock/clock'
 import type { NotificationPermission } from '../services/notifier/notifier'
 import type { Services } from '../services/services'
+import type { SyncStatus } from '../services/sync/sync_status'
 
 interface PetState {
   /** By pet id, including deleted pets. */
@@ -52,6 +53,12 @@ export interface AppState extends PetState, HouseholdState, TimeState {
   notificationPermission: NotificationPermission
   hasReminderFailure: boolean
   hasDraftFailure: boolean
+  hasWidgetFailure: boolean
+  syncStatus: SyncStatus
+  /** Cloud files and records that are malformed, of a newer format, or oversized. */
+  skippedCloudItemCount: number
+  /** Increases when sync delivers a photo file. */
+  photoRevision: number
 }
 
 export function derivePetState(
@@ -93,8 +100,17 @@ export function createInitialState({ clock, device }: Services): AppState {
     reminders: [],
     notificationPermission: 'undetermined',
     hasReminderFailure: false,
-    hasDraftFailure: false
+    hasDraftFailure: false,
+    hasWidgetFailure: false,
+    syncStatus: 'pending',
+    skippedCloudItemCount: 0,
+    photoRevision: 0
   }
+}
+
+/** Returns the `photoAttachmentId` of each visible pet. */
+export function listPhotoIds({ histories }: AppState): string[] {
+  return histories.flatMap(({ pet }) => pet.photoAttachmentId ?? [])
 }
 
 export function findHistory(

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Services } from '../services/services'
+import { createTaskQueue, type Enqueue } from '../services/task_queue'
 import { createInitialState, type AppState } from './app_state'
 import { DraftStore } from './draft_store'
 import { RecordStorage } from './record_storage'
-import { createTaskQueue, type Enqueue } from './task_queue'
 
 /** The first parameter of every action and effect. */
 export interface AppStore extends StoreApi<AppState> {

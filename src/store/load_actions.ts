@@ -8,6 +8,10 @@ import { isEntitlement, LOCKED_ENTITLEMENT } from '../domain/entitlement'
 import { createPetDocument, type PetDocument } from '../domain/pet_document'
 import { isReminder } from '../domain/reminder'
 import {
+  isStoredReplacedNote,
+  type StoredReplacedNote
+} from '../domain/replaced_note'
+import {
   deriveHouseholdState,
   derivePetState,
   deriveTimeState,
@@ -16,8 +20,19 @@ import {
 import type { AppStore } from './app_store'
 import { getPetKey, STORAGE_KEYS } from './record_storage'
 
-function isStoredPetRecord(value: unknown): value is PetRecord {
-  return isDataRecord(value) && isPetRecord(value)
+type StoredPetRecord = PetRecord | StoredReplacedNote
+
+function isStoredPetRecord(value: unknown): value is StoredPetRecord {
+  return isDataRecord(value) ? isPetRecord(value) : isStoredReplacedNote(value)
+}
+
+function toPetDocument(records: StoredPetRecord[]): PetDocument {
+  return createPetDocument(
+    records.filter((record) => record.kind !== 'replacedNote'),
+    records
+      .filter((record) => record.kind === 'replacedNote')
+      .map(({ id, treatmentId, notes }) => ({ id, treatmentId, notes }))
+  )
 }
 
 function isStoredHouseholdRecord(value: unknown): value is HouseholdRecord {
@@ -36,7 +51,7 @@ async function readPetDocuments({
   )
   petIds.forEach((petId, index) => {
     const records = recordLists[index]
-    if (records?.length) documents.set(petId, createPetDocument(records))
+    if (records?.length) documents.set(petId, toPetDocument(records))
   })
   return documents
 }

@@ -34,6 +34,7 @@ export class RecordStorage {
    */
   private readonly existingKeys = new Set<string>()
   private readonly invalidRecordsByKey = new Map<string, unknown[]>()
+  private readonly unreadableKeys = new Set<string>()
   private indexedPetIds: string[] = []
   private report: ReadReport = { skippedCount: 0, hasReadFailure: false }
 
@@ -59,6 +60,11 @@ export class RecordStorage {
     return this.report
   }
 
+  /** Returns true if the last read of `key` failed. */
+  isUnreadable(key: string): boolean {
+    return this.unreadableKeys.has(key)
+  }
+
   async readRecords<Item>(
     key: string,
     isValid: (value: unknown) => value is Item
@@ -66,10 +72,12 @@ export class RecordStorage {
     if (!this.existingKeys.has(key)) return []
     const text = await this.storage.getItem(key).catch(() => null)
     if (text === null) {
+      this.unreadableKeys.add(key)
       this.report.hasReadFailure = true
       this.report.skippedCount += 1
       return []
     }
+    this.unreadableKeys.delete(key)
     const file = parseRecordFile(text, isValid)
     const invalidRecords =
       file.status === 'valid' ? file.invalidRecords : [{ unparsedText: text }]

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
 import { v4 as createUuid } from 'uuid'
 import {
@@ -15,6 +16,14 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   allowsEditing: true
 }
 
+async function moveToPhotoDirectory(
+  jpeg: File,
+  attachmentId: string
+): Promise<void> {
+  getPhotoDirectory().create({ idempotent: true })
+  await jpeg.move(getPhotoFile(attachmentId))
+}
+
 export const iosPhotos: Photos = {
   async pickPhoto(source) {
     // The library picker runs outside the app and needs no permission.
@@ -30,14 +39,25 @@ export const iosPhotos: Photos = {
 
     const jpeg = await createResizedJpeg(asset.uri, { width: PHOTO_WIDTH })
     const attachmentId = createUuid()
-    getPhotoDirectory().create({ idempotent: true })
-    await jpeg.move(getPhotoFile(attachmentId))
+    await moveToPhotoDirectory(jpeg, attachmentId)
     return { status: 'picked', attachmentId }
   },
 
   getPhotoUri(attachmentId) {
     const file = getPhotoFile(attachmentId)
     return file.exists ? file.uri : undefined
+  },
+
+  async readPhoto(attachmentId) {
+    const file = getPhotoFile(attachmentId)
+    return file.exists ? file.base64() : undefined
+  },
+
+  // `File.write` is not atomic, so it targets the cache directory.
+  async writePhoto(attachmentId, base64) {
+    const jpeg = new File(Paths.cache, `${attachmentId}.jpg`)
+    jpeg.write(base64, { encoding: 'base64' })
+    await moveToPhotoDirectory(jpeg, attachmentId)
   },
 
   async deletePhoto(attachmentId) {

@@ -12,5 +12,9 @@ export interface Photos {
    * iOS moves the app's directory on update.
    */
   getPhotoUri(attachmentId: string): string | undefined
+  /** Resolves with the JPEG in Base64, or with undefined if the file is missing. */
+  readPhoto(attachmentId: string): Promise<string | undefined>
+  /** The file appears whole or not at all. */
+  writePhoto(attachmentId: string, base64: string): Promise<void>
   deletePhoto(attachmentId: string): Promise<void>
 }
