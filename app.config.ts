@@ -96,6 +96,8 @@ const config: ExpoConfig = {
         microphonePermission: false
       }
     ],
+    // The iOS 27 SDK requires the scene life cycle, which is opt-in in SDK 57.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-status-bar', { style: 'light' }],
     [
