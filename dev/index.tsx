@@ -11,14 +11,23 @@ import {
 import type { Services } from '../src/services/services'
 import './browser/browser.css'
 import { BrowserDatePicker } from './browser/browser_date_picker'
+import {
+  createBrowserPdfViewer,
+  printPreviewedReport
+} from './browser/browser_pdf_viewer'
 import { browserPhotos } from './browser/browser_photos'
 import { createFakeServices, type FakeServices } from './fakes/fake_services'
 import { createHousehold } from './sample_data/household'
-import { storeRecords } from './sample_data/records'
-import { SCENARIOS } from './scenarios'
+import { storeRecords, storeUnlock } from './sample_data/records'
+import { DATA_SCENARIOS } from './scenarios/data_scenarios'
+import { SERVICE_SCENARIOS } from './scenarios/service_scenarios'
+
+const SCENARIOS = { ...DATA_SCENARIOS, ...SERVICE_SCENARIOS }
 
 function createBrowserFakes(fontScale: number): FakeServices {
   const services = createFakeServices({ DatePicker: BrowserDatePicker })
+  services.PdfViewer = createBrowserPdfViewer(services.pdfExporter)
+  services.pdfExporter.sharePdf = printPreviewedReport
   const { device } = services
   const locales = getLocales()
   device.language = selectLanguage(locales.map((locale) => locale.languageCode))
@@ -35,9 +44,14 @@ function applyScenario(services: FakeServices, name: string): void {
     const names = Object.keys(SCENARIOS).join(', ')
     throw new Error(`Unknown scenario "${name}". Expected one of: ${names}`)
   }
-  const { createRecords = createHousehold, configureServices } = scenario
+  const {
+    createRecords = createHousehold,
+    isLocked,
+    configureServices
+  } = scenario
   const today = getDatePart(services.clock.getLocalTime().now)
   storeRecords(services.storage, createRecords(today))
+  if (!isLocked) storeUnlock(services)
   configureServices?.(services, today)
 }
 

@@ -9,6 +9,7 @@ import {
   type Treatment
 } from '../../src/domain/treatment'
 import { getPetKey, STORAGE_KEYS } from '../../src/store/record_storage'
+import type { FakeServices } from '../fakes/fake_services'
 import type { MemoryStorage } from '../fakes/memory_storage'
 
 export function createPet(fields: Partial<Pet> = {}): Pet {
@@ -67,5 +68,14 @@ export function storeRecords(
   storage.values.set(
     STORAGE_KEYS.household,
     serializeRecordFile(records.filter((record) => !isPetRecord(record)))
+  )
+}
+
+/** Makes `services` those of an install that has bought the unlock. */
+export function storeUnlock({ billing, storage }: FakeServices): void {
+  billing.status = 'owned'
+  storage.values.set(
+    STORAGE_KEYS.entitlement,
+    serializeRecordFile([{ unlocked: true }])
   )
 }

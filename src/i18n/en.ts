@@ -130,6 +130,8 @@ export const en = {
     secondDoseConfirm: 'Log second dose',
     discardDraft: 'Discard draft',
     draftRestored: 'Your draft was restored.',
+    deletedElsewhere:
+      'This treatment was deleted on another device. Save to keep it as a new one.',
     draftFailed:
       'Your draft can’t be kept right now. Save before you close the app.'
   },
@@ -145,6 +147,10 @@ export const en = {
     less: 'Less',
     addUpdate: 'Add update',
     updatePrefix: '{{date}}:',
+    replaced: 'An edit on another device replaced this note:',
+    replacedHint:
+      'Another device replaced a note here. Open the treatment to restore it.',
+    restore: 'Restore',
     phraseHint: 'Adds these words to the note',
     excess_one: 'Remove {{count}} character to save. Nothing has been cut.',
     excess_other: 'Remove {{count}} characters to save. Nothing has been cut.'
@@ -199,6 +205,7 @@ export const en = {
     p28: 'Protects only while worn.'
   },
   timeline: {
+    now: 'Now',
     emptyTitle: 'No treatments yet',
     emptyMessage:
       'Each dose you log shows here as a bar, so gaps in protection are easy to see.',
@@ -215,6 +222,121 @@ export const en = {
     language: 'Language',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' }
+  },
+  sync: {
+    title: 'iCloud sync',
+    status: {
+      off: "Sync off: sign in to the device's cloud account",
+      pending: 'Saved on this device, waiting for iCloud',
+      synced: 'Up to date',
+      storageFull:
+        'iCloud is full. Your changes stay on this device until there is room.',
+      accountChanged:
+        'Paused, because this device now uses another iCloud account',
+      failed: 'Couldn’t sync. Your records are safe on this device.'
+    },
+    accountAction: 'Sync with this account',
+    accountTitle: 'Sync with this iCloud account?',
+    accountMessage:
+      'The pets and treatments on this device will be copied to it, and merged with any that are already there.',
+    accountConfirm: 'Start syncing',
+    skipped_one:
+      '{{count}} item in iCloud couldn’t be read and was left as it is. Updating Pawrasol on all your devices may help.',
+    skipped_other:
+      '{{count}} items in iCloud couldn’t be read and were left as they are. Updating Pawrasol on all your devices may help.'
+  },
+  unlock: {
+    title: 'Room for every pet',
+    subtitle: 'Pay once. No subscription, no account.',
+    benefits: {
+      pets: {
+        title: 'Unlimited pets',
+        detail: 'Every dog and cat in your home'
+      },
+      export: {
+        title: 'PDF for the vet',
+        detail: 'Dates, lot numbers and notes'
+      },
+      widget: {
+        title: 'Home screen widget',
+        detail: 'See who is due next at a glance'
+      }
+    },
+    buy: 'Buy',
+    buyFor: 'Buy for {{price}}',
+    priceLoading: 'Getting the price…',
+    priceUnavailable:
+      'The App Store didn’t send the price. Check your connection.',
+    restore: 'Restore purchase',
+    outcomes: {
+      pending: 'Waiting for approval. Pawrasol unlocks as soon as it is given.',
+      cancelled: 'Cancelled. Nothing has changed.',
+      failed: 'The App Store couldn’t complete that.',
+      none: 'No purchase found'
+    },
+    thanks: 'Unlocked. Thank you!',
+    thanksDetail: 'All of this is now yours to keep.',
+    continue: 'Continue',
+    open: 'Unlock Pawrasol',
+    purchase: 'Purchase',
+    freeVersion: 'Free version. Unlock or restore',
+    readOnly: 'Read-only',
+    readOnlyMessage:
+      'The free version covers one pet. {{name}} keeps the history and reminders, but logging and editing need the unlock.'
+  },
+  export: {
+    title: 'Export for the vet',
+    subtitle: 'PDF of the full history',
+    action: 'Export',
+    allPets: 'All pets',
+    preview: 'PDF preview',
+    share: 'Share',
+    shareFailed: 'The PDF couldn’t be shared. Please try again.',
+    rendering: 'Preparing the PDF…',
+    failedTitle: 'The PDF couldn’t be made',
+    failedMessage: 'Check that your device has free space, then try again.',
+    emptyTitle: 'Nothing to export yet',
+    emptyMessage: 'Log a treatment, and it will be here for your vet.',
+    lockedTitle: 'The whole history, ready for your vet',
+    lockedMessage:
+      'Every dose, lot number and note in one clear PDF. It comes with the one-time unlock.'
+  },
+  report: {
+    title: 'Flea, tick and heartworm record',
+    printed: 'Printed {{date}}',
+    nextDue: 'Next due',
+    treatments: 'Treatments',
+    treatmentsContinued: '{{name}}: treatments, continued',
+    continued: '(continued)',
+    untreated: '{{name}} ({{kind}}): no treatments logged',
+    columns: {
+      protection: 'Protection',
+      nextDue: 'Next due',
+      status: 'Status',
+      product: 'Product',
+      date: 'Date',
+      lot: 'Lot',
+      notes: 'Notes',
+      protectsUntil: 'Protects until'
+    }
+  },
+  about: {
+    title: 'About Pawrasol',
+    version: 'Version {{version}}',
+    privacy: {
+      title: 'Your records stay yours',
+      detail:
+        'They are kept on your devices and in your iCloud. There is no account, and we collect nothing.'
+    },
+    advice: {
+      title: 'The label and your vet come first',
+      detail:
+        'Pawrasol shows what you have logged. It doesn’t give dosing advice.'
+    },
+    products: {
+      title: 'Labels differ by country',
+      detail: 'If your pack gives another duration, add it as a custom product.'
+    }
   },
   widget: {
     allProtected: 'All protected',
@@ -235,6 +357,7 @@ export const en = {
   banners: {
     permissionDenied:
       'Reminders are off because notifications aren’t allowed for Pawrasol.',
+    widgetFailure: 'The widget couldn’t be updated.',
     reminderFailure: 'Your reminders couldn’t be updated.',
     skippedRecords:
       'Some saved records couldn’t be read. They have been left untouched, and the rest are shown.'

@@ -135,6 +135,8 @@ export const fr: Translation = {
     secondDoseConfirm: 'Noter la deuxième dose',
     discardDraft: 'Effacer le brouillon',
     draftRestored: 'Brouillon retrouvé.',
+    deletedElsewhere:
+      'Ce traitement a été supprimé sur un autre appareil. Enregistrez pour le recréer.',
     draftFailed:
       'Impossible de conserver le brouillon pour l’instant. Enregistrez avant de fermer l’app.'
   },
@@ -150,6 +152,10 @@ export const fr: Translation = {
     less: 'Moins',
     addUpdate: 'Ajouter un suivi',
     updatePrefix: '{{date}} :',
+    replaced: 'Un autre appareil a remplacé cette note :',
+    replacedHint:
+      'Un autre appareil a remplacé une note. Ouvrez le traitement pour la récupérer.',
+    restore: 'Récupérer',
     phraseHint: 'Ajoute ces mots à la note',
     excess_one:
       'Retirez {{count}} caractère pour enregistrer. Rien n’a été coupé.',
@@ -209,6 +215,7 @@ export const fr: Translation = {
     p28: 'Ne protège que s’il est porté.'
   },
   timeline: {
+    now: 'Auj.',
     emptyTitle: 'Aucun traitement',
     emptyMessage:
       'Chaque dose notée devient ici une barre : les périodes sans protection se voient tout de suite.',
@@ -225,6 +232,126 @@ export const fr: Translation = {
     language: 'Langue',
     theme: 'Thème',
     themes: { system: 'Système', light: 'Clair', dark: 'Sombre' }
+  },
+  sync: {
+    title: 'Synchronisation iCloud',
+    status: {
+      off: 'Synchronisation désactivée : connectez-vous au compte iCloud de l’appareil',
+      pending: 'Enregistré sur cet appareil, en attente d’iCloud',
+      synced: 'À jour',
+      storageFull:
+        'iCloud est plein. Vos modifications restent sur cet appareil en attendant.',
+      accountChanged:
+        'En pause, car cet appareil utilise un autre compte iCloud',
+      failed:
+        'Synchronisation impossible. Vos données sont intactes sur cet appareil.'
+    },
+    accountAction: 'Utiliser ce compte',
+    accountTitle: 'Synchroniser avec ce compte iCloud ?',
+    accountMessage:
+      'Les animaux et traitements de cet appareil y seront copiés, et réunis avec ceux qui s’y trouvent déjà.',
+    accountConfirm: 'Synchroniser',
+    skipped_one:
+      '{{count}} élément d’iCloud est illisible et reste intact. Essayez de mettre Pawrasol à jour sur tous vos appareils.',
+    skipped_other:
+      '{{count}} éléments d’iCloud sont illisibles et restent intacts. Essayez de mettre Pawrasol à jour sur tous vos appareils.'
+  },
+  unlock: {
+    title: 'De la place pour tous',
+    subtitle: 'Un seul achat. Ni abonnement, ni compte.',
+    benefits: {
+      pets: {
+        title: 'Animaux illimités',
+        detail: 'Tous les chiens et chats de la maison'
+      },
+      export: {
+        title: 'PDF pour le vétérinaire',
+        detail: 'Dates, numéros de lot et notes'
+      },
+      widget: {
+        title: 'Widget d’écran d’accueil',
+        detail: 'La prochaine dose en un coup d’œil'
+      }
+    },
+    buy: 'Acheter',
+    buyFor: 'Acheter pour {{price}}',
+    priceLoading: 'Recherche du prix…',
+    priceUnavailable:
+      'L’App Store n’a pas fourni le prix. Vérifiez votre connexion.',
+    restore: 'Restaurer l’achat',
+    outcomes: {
+      pending:
+        'En attente d’autorisation. Tout se déverrouille dès qu’elle est donnée.',
+      cancelled: 'Annulé. Rien n’a changé.',
+      failed: 'L’App Store n’a pas pu terminer l’opération.',
+      none: 'Aucun achat trouvé'
+    },
+    thanks: 'Déverrouillé. Merci !',
+    thanksDetail: 'Tout ceci est à vous, pour de bon.',
+    continue: 'Continuer',
+    open: 'Tout déverrouiller',
+    purchase: 'Achat',
+    freeVersion: 'Version gratuite. Acheter ou restaurer',
+    readOnly: 'Lecture seule',
+    readOnlyMessage:
+      'La version gratuite couvre un animal. {{name}} garde son historique et ses rappels, mais il faut déverrouiller l’app pour noter ou modifier.'
+  },
+  export: {
+    title: 'PDF vétérinaire',
+    subtitle: 'Tout l’historique, prêt à partager',
+    action: 'Exporter',
+    allPets: 'Tous',
+    preview: 'Aperçu du PDF',
+    share: 'Partager',
+    shareFailed: 'Impossible de partager le PDF. Veuillez réessayer.',
+    rendering: 'Préparation du PDF…',
+    failedTitle: 'Impossible de créer le PDF',
+    failedMessage:
+      'Vérifiez qu’il reste de l’espace sur l’appareil, puis réessayez.',
+    emptyTitle: 'Rien à exporter pour l’instant',
+    emptyMessage:
+      'Notez un traitement : il apparaîtra ici pour votre vétérinaire.',
+    lockedTitle: 'Tout l’historique, prêt pour le vétérinaire',
+    lockedMessage:
+      'Chaque dose, numéro de lot et note dans un PDF clair. Il fait partie de l’achat unique.'
+  },
+  report: {
+    title: 'Suivi puces, tiques et ver du cœur',
+    printed: 'Imprimé le {{date}}',
+    nextDue: 'Prochaines doses',
+    treatments: 'Traitements',
+    treatmentsContinued: '{{name}} : traitements, suite',
+    continued: '(suite)',
+    untreated: '{{name}} ({{kind}}) : aucun traitement noté',
+    columns: {
+      protection: 'Protection',
+      nextDue: 'Échéance',
+      status: 'État',
+      product: 'Produit',
+      date: 'Date',
+      lot: 'Lot',
+      notes: 'Notes',
+      protectsUntil: 'Protège jusqu’au'
+    }
+  },
+  about: {
+    title: 'À propos',
+    version: 'Version {{version}}',
+    privacy: {
+      title: 'Vos données restent à vous',
+      detail:
+        'Elles sont conservées sur vos appareils et dans votre iCloud. Aucun compte, et nous ne collectons rien.'
+    },
+    advice: {
+      title: 'La notice et le vétérinaire d’abord',
+      detail:
+        'Pawrasol affiche ce que vous avez noté et ne donne aucun conseil de dosage.'
+    },
+    products: {
+      title: 'Les notices varient selon les pays',
+      detail:
+        'Si votre boîte indique une autre durée, saisissez-la dans « Autre produit ».'
+    }
   },
   widget: {
     allProtected: 'Tout est à jour',
@@ -245,6 +372,7 @@ export const fr: Translation = {
   banners: {
     permissionDenied:
       'Les rappels sont coupés, car Pawrasol n’a pas le droit d’envoyer des notifications.',
+    widgetFailure: 'Le widget n’a pas pu être mis à jour.',
     reminderFailure: 'Vos rappels n’ont pas pu être mis à jour.',
     skippedRecords:
       'Certaines données enregistrées sont illisibles. Elles restent intactes, et les autres sont affichées.'

@@ -21,9 +21,10 @@ export function AppBanners({
       state.notificationPermission === 'denied' && state.settings.remindersOn
   )
   const hasReminderFailure = useAppState((state) => state.hasReminderFailure)
+  const hasWidgetFailure = useAppState((state) => state.hasWidgetFailure)
+  const hasFailure = hasReminderFailure || hasWidgetFailure
   const hasSkippedRecords = useAppState((state) => state.skippedRecordCount > 0)
-  if (!isPermissionDenied && !hasReminderFailure && !hasSkippedRecords)
-    return null
+  if (!isPermissionDenied && !hasFailure && !hasSkippedRecords) return null
 
   return (
     <View style={[styles.banners, hasMargin && styles.margin]}>
@@ -37,10 +38,14 @@ export function AppBanners({
           ]}
         />
       )}
-      {hasReminderFailure && (
+      {hasFailure && (
         <Notice
           tone="error"
-          message={t('banners.reminderFailure')}
+          message={t(
+            hasReminderFailure
+              ? 'banners.reminderFailure'
+              : 'banners.widgetFailure'
+          )}
           actions={[
             { label: t('common.retry'), onPress: () => refreshApp(store) }
           ]}

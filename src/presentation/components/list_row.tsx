@@ -15,6 +15,7 @@ interface ListRowProps {
   subtitle: string
   /** Read by VoiceOver after the subtitle, when `children` shows a value. */
   spokenValue?: string
+  isCompact?: boolean
   onPress?: () => void
   children?: ReactNode
 }
@@ -25,12 +26,13 @@ export function ListRow({
   title,
   subtitle,
   spokenValue,
+  isCompact,
   onPress,
   children
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText()
   const content = (
-    <AdaptiveRow style={styles.row}>
+    <AdaptiveRow style={isCompact ? styles.compactRow : styles.row}>
       {!isLargeText && <IconTile name={icon} />}
       <RowFill accessible={!onPress}>
         <AppText weight="medium">{title}</AppText>
@@ -70,5 +72,6 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  compactRow: { paddingVertical: 6 },
   card: { paddingVertical: spacing.xs }
 })

@@ -3,7 +3,7 @@ import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Pet } from '../../domain/pet'
-import { useServices } from '../hooks/use_app_store'
+import { useAppState, useServices } from '../hooks/use_app_store'
 import { getAvatarColor } from '../theme/avatar_color'
 import { avatarColors, radii } from '../theme/tokens'
 
@@ -15,6 +15,8 @@ interface PetAvatarProps {
 /** The photo covers the species icon, so a missing file shows the icon. */
 export function PetAvatar({ pet, size }: PetAvatarProps): ReactElement {
   const { photos } = useServices()
+  // Renders again when sync delivers a photo file.
+  useAppState((state) => state.photoRevision)
   const { photoAttachmentId } = pet
   const uri = photoAttachmentId && photos.getPhotoUri(photoAttachmentId)
   return (

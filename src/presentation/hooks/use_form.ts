@@ -51,7 +51,7 @@ export function useForm<Values extends FormikValues>({
     try {
       await formik.submitForm()
     } catch (error) {
-      setSaveError(handleError(error))
+      setSaveError(handleError(error, submitForm))
     }
     isSubmitPending.current = false
   }

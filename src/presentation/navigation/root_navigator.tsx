@@ -6,9 +6,11 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, useState, type ReactElement } from 'react'
+import { ExportPage } from '../export/pages/export_page'
 import { PetDetailPage } from '../pets/pages/pet_detail_page'
 import { PetEditorPage } from '../pets/pages/pet_editor_page'
 import { PetsPage } from '../pets/pages/pets_page'
+import { AboutPage } from '../settings/pages/about_page'
 import { SettingsPage } from '../settings/pages/settings_page'
 import { useColors } from '../theme/theme'
 import { TimelinePage } from '../timeline/pages/timeline_page'
@@ -70,6 +72,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="TreatmentForm" component={TreatmentForm} />
         <Stack.Screen name="ProductPicker" component={ProductPicker} />
         <Stack.Screen name="CustomProduct" component={CustomProduct} />
+        <Stack.Screen name="Export" component={ExportPage} />
+        <Stack.Screen name="About" component={AboutPage} />
       </Stack.Navigator>
       {isReady && <ExternalLinks />}
     </NavigationContainer>

@@ -21,6 +21,9 @@ export type StackParamList = {
   }
   ProductPicker: { petId: string }
   CustomProduct: { petId: string; initialName: string }
+  /** Without `petId`, all pets are selected. */
+  Export: { petId?: string }
+  About: undefined
 }
 
 export type PageProps<Name extends keyof StackParamList> =

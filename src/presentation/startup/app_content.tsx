@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, type ReactElement } from 'react'
 import { useAppState } from '../hooks/use_app_store'
 import { RootNavigator } from '../navigation/root_navigator'
+import { UnlockProvider } from '../unlock/unlock_provider'
 import { LoadErrorPage } from './load_error_page'
 
 const FONT_SOURCES = {
@@ -28,5 +29,10 @@ export function AppContent(): ReactElement | null {
   }, [isStarted])
 
   if (!isStarted) return null
-  return loadStatus === 'ready' ? <RootNavigator /> : <LoadErrorPage />
+  if (loadStatus !== 'ready') return <LoadErrorPage />
+  return (
+    <UnlockProvider>
+      <RootNavigator />
+    </UnlockProvider>
+  )
 }

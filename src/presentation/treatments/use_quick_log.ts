@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { PetHistory } from '../../domain/pet_document'
 import { getExpiryDate, type Treatment } from '../../domain/treatment'
@@ -11,6 +10,7 @@ import { useSnackbar, useVisibleSnackbar } from '../feedback/snackbar_provider'
 import { useAction } from '../hooks/use_action'
 import { useAppStore } from '../hooks/use_app_store'
 import { useLocale } from '../hooks/use_locale'
+import { useOpenTreatmentForm } from './use_open_treatment_form'
 
 export type LogAgain = (petId: string, productId: string) => void
 
@@ -26,7 +26,7 @@ interface QuickLog {
 export function useQuickLog(): QuickLog {
   const { t, language } = useLocale()
   const store = useAppStore()
-  const navigation = useNavigation()
+  const openTreatmentForm = useOpenTreatmentForm()
   const runAction = useAction()
   const { showSnackbar } = useSnackbar()
   const visibleSnackbar = useVisibleSnackbar()
@@ -61,7 +61,7 @@ export function useQuickLog(): QuickLog {
         {
           label: t('notes.add'),
           onPress: () =>
-            navigation.navigate('TreatmentForm', {
+            openTreatmentForm({
               petId,
               treatmentId,
               shouldFocusNotes: true

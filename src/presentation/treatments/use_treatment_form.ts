@@ -28,6 +28,8 @@ export interface TreatmentForm extends Form<TreatmentFormValues> {
   /** The treatment as it was when the form opened. Undefined for a new one. */
   original: Treatment | undefined
   isDraftRestored: boolean
+  /** Another device deleted the treatment, so Save stores it as a new one. */
+  wasDeletedElsewhere: boolean
   discardDraft(): void
   selectProduct(productId: string): void
   removeTreatment(): Promise<void>
@@ -48,6 +50,7 @@ export function useTreatmentForm(
     createTreatmentFormSession(store, history, editedId)
   )
   const [hasDraft, setHasDraft] = useState(draft !== undefined)
+  const [isDeleting, setIsDeleting] = useState(false)
   const isClosing = useRef(false)
 
   const petId = history.pet.id
@@ -66,11 +69,20 @@ export function useTreatmentForm(
   const allowLeave = useLeaveGuard(isChanged, removeDraft)
 
   useEffect(() => {
-    if (isClosing.current) return
+    if (isClosing.current || isDeleting) return
     const changes = isNew ? values : getChangedFields(initialValues, values)
     if (isChanged) store.drafts.setDraft({ petId, treatmentId, isNew, changes })
     else store.drafts.removeDraft(treatmentId)
-  }, [store, petId, treatmentId, isNew, isChanged, initialValues, values])
+  }, [
+    store,
+    petId,
+    treatmentId,
+    isNew,
+    isChanged,
+    isDeleting,
+    initialValues,
+    values
+  ])
 
   function removeDraft(): void {
     isClosing.current = true
@@ -118,7 +130,13 @@ export function useTreatmentForm(
   }
 
   async function deleteWithUndo(): Promise<void> {
-    const deleted = await deleteTreatment(store, petId, treatmentId)
+    setIsDeleting(true)
+    const deleted = await deleteTreatment(store, petId, treatmentId).catch(
+      (error: unknown) => {
+        setIsDeleting(false)
+        throw error
+      }
+    )
     closeForm()
     if (!deleted) return
     const undoDelete = (): void =>
@@ -133,6 +151,7 @@ export function useTreatmentForm(
     ...form,
     original,
     isDraftRestored: hasDraft && isChanged,
+    wasDeletedElsewhere: original !== undefined && isNew && !isDeleting,
     discardDraft() {
       setHasDraft(false)
       form.resetValues(initialValues)

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { canEditPet } from '../../../domain/entitlement'
 import { COVER_TYPES } from '../../../domain/product'
 import { findCoverage, getPetStatus } from '../../../domain/protection'
-import { formatPetKind, joinSpoken } from '../../../i18n/labels'
+import { formatPetKind, joinDetails, joinSpoken } from '../../../i18n/labels'
 import { AppText } from '../../components/app_text'
 import { CoverLabel } from '../../components/cover_label'
 import { AdaptiveRow, Card, Divider, RowFill } from '../../components/layout'
 import { PetAvatar } from '../../components/pet_avatar'
 import { PetHeading } from '../../components/pet_heading'
 import { Touchable } from '../../components/touchable'
-import { useStatusOptions } from '../../hooks/use_app_store'
+import { useAppState, useStatusOptions } from '../../hooks/use_app_store'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
 import { useLocale } from '../../hooks/use_locale'
 import { useColors } from '../../theme/theme'
@@ -25,6 +26,11 @@ export function PetCard(props: PetCardProps): ReactElement {
   const navigation = useNavigation()
   const getLabels = useCoverageLabels()
   const status = getPetStatus(treatments, useStatusOptions())
+  const isEditable = useAppState((state) => canEditPet(state, pet.id))
+  const subtitle = joinDetails([
+    formatPetKind(t, pet),
+    isEditable ? undefined : t('unlock.readOnly')
+  ])
   const covers = COVER_TYPES.map((coverType) => ({
     coverType,
     ...getLabels(coverType, findCoverage(treatments, coverType))
@@ -35,7 +41,7 @@ export function PetCard(props: PetCardProps): ReactElement {
       <Touchable
         aria-label={joinSpoken([
           pet.name,
-          formatPetKind(t, pet),
+          subtitle,
           t(`status.${status}`),
           ...covers.map(
             (cover) => `${t(`coverType.${cover.coverType}`)} ${cover.daysText}`
@@ -50,7 +56,7 @@ export function PetCard(props: PetCardProps): ReactElement {
             {pet.name}
           </AppText>
           <AppText size="caption" color="textSecondary">
-            {formatPetKind(t, pet)}
+            {subtitle}
           </AppText>
         </PetHeading>
         {/* The key stops a recycled card from animating between two pets. */}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { findProductDueNext } from '../../../domain/history'
@@ -17,6 +16,7 @@ import { useFontScale } from '../../hooks/use_font_scale'
 import { useLocale } from '../../hooks/use_locale'
 import { spacing } from '../../theme/tokens'
 import { QuickLogButton } from '../../treatments/components/quick_log_button'
+import { useOpenTreatmentForm } from '../../treatments/use_open_treatment_form'
 import type { LogAgain } from '../../treatments/use_quick_log'
 
 /** Below this width for the due date, the button moves to its own line. */
@@ -35,7 +35,7 @@ export function PetCardFooter({
   onLog
 }: PetCardProps): ReactElement {
   const { t } = useLocale()
-  const navigation = useNavigation()
+  const openTreatmentForm = useOpenTreatmentForm()
   const options = useStatusOptions()
   const products = useAppState((state) => state.products)
   const getLabels = useCoverageLabels()
@@ -81,9 +81,7 @@ export function PetCardFooter({
           variant="tonal"
           icon="plus"
           label={t('treatment.log')}
-          onPress={() =>
-            navigation.navigate('TreatmentForm', { petId: history.pet.id })
-          }
+          onPress={() => openTreatmentForm({ petId: history.pet.id })}
         />
       )}
     </SplitRow>

@@ -15,6 +15,7 @@ import { useStatusOptions } from '../../hooks/use_app_store'
 import { useLocale } from '../../hooks/use_locale'
 import { createStylesHook } from '../../theme/theme'
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens'
+import { ReadOnlyNotice } from './read_only_notice'
 import { StatusCard } from './status_card'
 
 /** Everything above the history rows. */
@@ -53,6 +54,7 @@ export function PetDetailHeader({
       </HeaderBand>
       <Column>
         <AppBanners hasMargin />
+        <ReadOnlyNotice history={history} />
         <StatusCard treatments={treatments} />
         {treatments.length > 0 && (
           <SplitRow style={styles.historyHeading}>

@@ -8,6 +8,7 @@ import { useLocale } from '../../hooks/use_locale'
 import type { PetPageProps } from '../../navigation/with_pet_history'
 import { HistoryList } from '../../treatments/components/history_list'
 import { LogTreatmentFooter } from '../../treatments/components/log_treatment_footer'
+import { useEditGate } from '../../unlock/use_unlock_gate'
 import { PetDetailHeader } from '../components/pet_detail_header'
 
 /** Past this offset the name has scrolled away, and the header bar shows it. */
@@ -19,12 +20,13 @@ export function PetDetailPage({
 }: PetPageProps<'PetDetail'>): ReactElement {
   const { id: petId, name } = history.pet
   const { t } = useLocale()
+  const runEdit = useEditGate()
   const isFocused = useIsFocused()
   const isDeleted = useAppState((state) => !findHistory(state, petId))
   const [isScrolled, setIsScrolled] = useState(false)
 
   useEffect(() => {
-    if (isDeleted && isFocused) navigation.goBack()
+    if (isDeleted && isFocused) navigation.popTo('Tabs')
   }, [isDeleted, isFocused, navigation])
 
   return (
@@ -33,9 +35,15 @@ export function PetDetailPage({
       backButton="back"
       actions={[
         {
+          label: t('export.action'),
+          icon: 'export-variant',
+          onPress: () => navigation.navigate('Export', { petId })
+        },
+        {
           label: t('petEditor.editTitle'),
           icon: 'pencil-outline',
-          onPress: () => navigation.navigate('PetEditor', { petId })
+          onPress: () =>
+            runEdit(petId, () => navigation.navigate('PetEditor', { petId }))
         }
       ]}
       footer={<LogTreatmentFooter petId={petId} />}

@@ -9,6 +9,7 @@ import {
 import { getChangedFields, hasChangedFields } from '../../../domain/record'
 import { addPet, updatePet } from '../../../store/pet_actions'
 import { AppText } from '../../components/app_text'
+import { Button } from '../../components/button'
 import { ChoiceButton } from '../../components/choice_button'
 import { Field } from '../../components/field'
 import { FormScreen } from '../../components/form_screen'
@@ -21,8 +22,8 @@ import { useLeaveGuard } from '../../hooks/use_leave_guard'
 import { useLocale } from '../../hooks/use_locale'
 import { usePetHistory } from '../../hooks/use_pet_history'
 import type { PageProps } from '../../navigation/routes'
-import { DeletePetButton } from '../components/delete_pet_button'
 import { PhotoPicker } from '../components/photo_picker'
+import { useDeletePet } from '../use_delete_pet'
 import { useUnsavedPhotoCleanup } from '../use_unsaved_photo_cleanup'
 
 export function PetEditorPage({
@@ -43,6 +44,7 @@ export function PetEditorPage({
   })
   const { values } = form
   const allowLeave = useLeaveGuard(hasChangedFields(initialValues, values))
+  const deletePet = useDeletePet(history, allowLeave)
 
   async function savePet(submitted: PetFormValues): Promise<void> {
     if (!history) {
@@ -68,11 +70,6 @@ export function PetEditorPage({
   function changePhoto(attachmentId: string | undefined): void {
     if (attachmentId) registerPhoto(attachmentId)
     form.setValue('photoAttachmentId', attachmentId)
-  }
-
-  function returnToPets(): void {
-    allowLeave()
-    navigation.popTo('Tabs', { screen: 'Pets' })
   }
 
   return (
@@ -120,7 +117,12 @@ export function PetEditorPage({
         />
       </Card>
       {history && (
-        <DeletePetButton history={history} onDeleted={returnToPets} />
+        <Button
+          variant="dangerText"
+          icon="trash-can-outline"
+          label={t('petEditor.delete')}
+          onPress={deletePet}
+        />
       )}
     </FormScreen>
   )

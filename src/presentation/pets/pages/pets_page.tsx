@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { canAddPet } from '../../../domain/entitlement'
 import { sortBySoonestDue } from '../../../domain/protection'
 import { AppBanners } from '../../components/app_banners'
 import { AppText } from '../../components/app_text'
@@ -14,6 +15,7 @@ import { useAppState } from '../../hooks/use_app_store'
 import { useLocale } from '../../hooks/use_locale'
 import { spacing } from '../../theme/tokens'
 import { useQuickLog } from '../../treatments/use_quick_log'
+import { useUnlockGate } from '../../unlock/use_unlock_gate'
 import { HouseholdSummary } from '../components/household_summary'
 import { PetCard } from '../components/pet_card'
 
@@ -67,10 +69,12 @@ function PetList(): ReactElement {
 export function PetsPage(): ReactElement {
   const { t } = useLocale()
   const navigation = useNavigation()
+  const runGated = useUnlockGate()
+  const isAddAllowed = useAppState(canAddPet)
   const hasPets = useAppState((state) => state.histories.length > 0)
 
   function openNewPet(): void {
-    navigation.navigate('PetEditor', {})
+    runGated(isAddAllowed, () => navigation.navigate('PetEditor', {}))
   }
 
   return (

@@ -12,6 +12,7 @@ import { Screen, ScrollBody } from '../../components/screen'
 import { useAction } from '../../hooks/use_action'
 import { useAppState, useAppStore } from '../../hooks/use_app_store'
 import { useLocale } from '../../hooks/use_locale'
+import { AppSettings } from '../components/app_settings'
 import { ReminderSettings } from '../components/reminder_settings'
 import { SegmentedControl } from '../components/segmented_control'
 
@@ -52,6 +53,7 @@ export function SettingsPage(): ReactElement {
             onChange={(theme) => changeSettings({ theme })}
           />
         </Card>
+        <AppSettings />
       </ScrollBody>
     </Screen>
   )

@@ -30,15 +30,20 @@ export function HistoryList({
   const repeatableTreatments = listRepeatableTreatments(listedHistory, products)
 
   function renderRow(treatment: Treatment): ReactElement {
+    const hasReplacedNote = history.replacedNotes.some(
+      ({ treatmentId }) => treatmentId === treatment.id
+    )
     if (!repeatableTreatments.includes(treatment)) {
-      return <HistoryRow treatment={treatment} />
+      return (
+        <HistoryRow treatment={treatment} hasReplacedNote={hasReplacedNote} />
+      )
     }
     const lastNote =
       treatment.notes === undefined
         ? findLastNote(listedHistory.treatments, treatment)
         : undefined
     return (
-      <HistoryRow treatment={treatment}>
+      <HistoryRow treatment={treatment} hasReplacedNote={hasReplacedNote}>
         {lastNote && <LastNote treatment={lastNote} />}
         <QuickLogButton
           history={history}

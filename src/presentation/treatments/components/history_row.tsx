@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Treatment } from '../../../domain/treatment'
@@ -8,30 +7,34 @@ import { AppText } from '../../components/app_text'
 import { Button } from '../../components/button'
 import { Icon } from '../../components/icon'
 import { Card } from '../../components/layout'
+import { Notice } from '../../components/notice'
 import { Touchable } from '../../components/touchable'
 import { useLocale } from '../../hooks/use_locale'
 import { spacing } from '../../theme/tokens'
+import { useOpenTreatmentForm } from '../use_open_treatment_form'
 import { HighlightedText } from './highlighted_text'
 import { NoteBlock } from './note_block'
 
 interface HistoryRowProps {
   treatment: Treatment
   query?: string
+  hasReplacedNote?: boolean
   children?: ReactNode
 }
 
 export const HistoryRow = memo(function HistoryRow({
   treatment,
   query,
+  hasReplacedNote,
   children
 }: HistoryRowProps): ReactElement {
   const { id, petId, productNameSnapshot, lotNumber, notes } = treatment
   const { t, language } = useLocale()
-  const navigation = useNavigation()
+  const openTreatmentForm = useOpenTreatmentForm()
   const date = formatDate(treatment.givenDate, language)
 
   function openForm(shouldFocusNotes: boolean): void {
-    navigation.navigate('TreatmentForm', {
+    openTreatmentForm({
       petId,
       treatmentId: id,
       shouldFocusNotes
@@ -78,6 +81,13 @@ export const HistoryRow = memo(function HistoryRow({
           accessibilityHint={joinSpoken([productNameSnapshot, date])}
           style={styles.addNote}
           onPress={() => openForm(true)}
+        />
+      )}
+      {hasReplacedNote && (
+        <Notice
+          tone="warning"
+          icon="cloud-sync"
+          message={t('notes.replacedHint')}
         />
       )}
       {children}

@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/use_locale'
 import type { PetPageProps } from '../../navigation/with_pet_history'
 import { DoseCard } from '../components/dose_card'
 import { NotesCard } from '../components/notes_card'
+import { ReplacedNotes } from '../components/replaced_notes'
 import { useTreatmentForm } from '../use_treatment_form'
 
 export function TreatmentFormPage({
@@ -51,13 +52,17 @@ export function TreatmentFormPage({
       {hasDraftFailure && (
         <Notice tone="error" message={t('treatment.draftFailed')} />
       )}
+      {form.wasDeletedElsewhere && (
+        <Notice tone="warning" message={t('treatment.deletedElsewhere')} />
+      )}
+      <ReplacedNotes history={history} form={form} />
       <DoseCard pet={history.pet} form={form} />
       <NotesCard
         form={form}
         treatments={history.treatments}
         autoFocus={shouldFocusNotes}
       />
-      {form.original && (
+      {form.original && !form.wasDeletedElsewhere && (
         <Button
           variant="dangerText"
           icon="trash-can-outline"
