@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
+import { SCREEN_STATES } from './screen_states/all_states'
+import { openScreenState } from './screen_states/screen_state'
 import { test } from './support/app_page'
-import { openScreenState, SCREEN_STATES } from './support/screen_states'
 
 const OUTPUT_DIRECTORY = 'screenshots'
 const IPHONE_INSETS = { top: 47, bottom: 34 }

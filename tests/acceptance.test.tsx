@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native'
+import { getPreviewedPdf } from './support/export_preview'
 import {
   advanceTime,
+  createAppServices,
+  launchApp,
   logTreatment,
   openPet,
   openTab,
   pickDate,
   pressButton,
   pressControl,
-  renderApp
+  renderApp,
+  renderUnlockedApp
 } from './support/render_app'
 import {
   createDose,
@@ -24,6 +28,17 @@ test('1. a fresh install shows the empty state on Pets and on Timeline', async (
   await openTab('Timeline')
 
   expect(screen.getByText('No treatments yet')).toBeVisible()
+})
+
+test('2. "+" with one pet in the free version opens the Unlock sheet, not the editor', async () => {
+  await renderApp([dog])
+
+  await pressButton('Add pet')
+
+  expect(screen.getByText('Room for every pet')).toBeOnTheScreen()
+  expect(
+    screen.queryByText('New pet', { includeHiddenElements: true })
+  ).toBeNull()
 })
 
 test('3. a 30-day product given today is Protected until today + 30', async () => {
@@ -86,6 +101,28 @@ test('7. "Log again today" adds the same product today and updates the status', 
   expect(screen.getByText('Jan 10, 2027')).toBeVisible()
 })
 
+test('8. the export shows the next due date and both rows, and Share sends that file', async () => {
+  const services = await renderUnlockedApp([
+    dog,
+    createDose(5, { lotNumber: '0A4417', notes: 'With food' }),
+    createDose(35, { lotNumber: '0A3902', notes: 'No reaction' })
+  ])
+  await openPet()
+
+  await pressButton('Export')
+  await pressButton('Share')
+
+  const { uri, rows } = getPreviewedPdf(services)
+  expect(rows).toEqual(
+    expect.arrayContaining([
+      ['Heartworm', 'Feb 4, 2027', 'Protected', 'Heartgard Plus'],
+      ['Jan 5, 2027', 'Heartgard Plus', '0A4417', 'With food', 'Feb 4, 2027'],
+      ['Dec 6, 2026', 'Heartgard Plus', '0A3902', 'No reaction', 'Jan 5, 2027']
+    ])
+  )
+  expect(services.pdfExporter.sharedUris).toEqual([uri])
+})
+
 test('9. switching to French changes the labels without a restart', async () => {
   await renderApp([dog, createDose(28)])
   await openTab('Settings')
@@ -111,4 +148,17 @@ test('10. deleting a pet removes its treatments and pending reminders', async ()
   expect(screen.getByText('Add your first pet')).toBeVisible()
   expect(await readStoredTreatments(services)).toEqual([])
   expect(await listFireTimes(services)).toEqual([])
+})
+
+test('11. Restore unlocks a new install of an owner who has bought', async () => {
+  const services = createAppServices()
+  services.billing.hasEarlierPurchase = true
+  await launchApp(services)
+  await openTab('Settings')
+  await pressButton(/^Purchase, Free version/)
+
+  await pressButton('Restore purchase')
+  await pressButton('Continue')
+
+  expect(screen.getByText('Unlocked. Thank you!')).toBeVisible()
 })

@@ -109,6 +109,10 @@ export class AppPage {
     return this.getButton(name).click()
   }
 
+  pressSave(): Promise<void> {
+    return this.pressButton(this.t('common.save'))
+  }
+
   openTab(tab: 'pets' | 'timeline' | 'settings'): Promise<void> {
     return this.page.getByRole('tab', { name: this.t(`tabs.${tab}`) }).click()
   }

@@ -1,14 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import type { FakeServices } from '../../dev/fakes/fake_services'
+import { storeUnlock } from '../../dev/sample_data/records'
 import { App } from '../../src/app'
 import type { DataRecord } from '../../src/domain/data_record'
 import { IosDatePicker } from '../../src/services/date_picker/ios_date_picker'
+import { IosPdfViewer } from '../../src/services/pdf/ios_pdf_viewer'
 import { createTestServices } from './test_device'
 
 type Name = string | RegExp
 
 export function createAppServices(records: DataRecord[] = []) {
-  return createTestServices(records, { DatePicker: IosDatePicker })
+  return createTestServices(records, {
+    DatePicker: IosDatePicker,
+    PdfViewer: IosPdfViewer
+  })
 }
 
 export async function advanceTime(milliseconds: number) {
@@ -29,6 +34,12 @@ export async function launchApp(services: FakeServices) {
 
 export function renderApp(records: DataRecord[] = []) {
   return launchApp(createAppServices(records))
+}
+
+export function renderUnlockedApp(records: DataRecord[] = []) {
+  const services = createAppServices(records)
+  storeUnlock(services)
+  return launchApp(services)
 }
 
 /** Terminates the app without a background event, and starts it again. */

@@ -11,6 +11,13 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 )
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock')
+}))
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+
 // FlashList renders only the rows that fit, so it needs the sizes of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual(
