@@ -13,6 +13,15 @@ function serializeSortedFields(record: DataRecord): string {
   return JSON.stringify(record, Object.keys(record).sort())
 }
 
+function compareContents(left: DataRecord, right: DataRecord): number {
+  // At launch every record meets its own copy, which has the same field order.
+  if (JSON.stringify(left) === JSON.stringify(right)) return 0
+  return compareStrings(
+    serializeSortedFields(left),
+    serializeSortedFields(right)
+  )
+}
+
 /**
  * Last write wins. On equal `updatedAt` a tombstone wins, then the greater
  * content, so that every device selects the same version in any order.
@@ -26,10 +35,7 @@ export function isNewerVersion(
   const order =
     record.updatedAt - current.updatedAt ||
     Number(record.deleted) - Number(current.deleted) ||
-    compareStrings(
-      serializeSortedFields(record),
-      serializeSortedFields(current)
-    )
+    compareContents(record, current)
   return order > 0
 }
 

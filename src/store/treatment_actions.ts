@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid'
 import { findDose, findRepeatableProduct } from '../domain/history'
+import { updatePetDocument } from '../domain/pet_document'
 import { createUpdateStamp, hasChangedFields } from '../domain/record'
+import type { ReplacedNote } from '../domain/replaced_note'
 import {
   createProductSnapshot,
   createTreatmentTombstone,
@@ -14,7 +16,7 @@ import {
 } from '../domain/treatment_form'
 import { ActionError } from './action_error'
 import type { AppStore } from './app_store'
-import { commitPetRecords } from './commit_records'
+import { commitPetDocument, commitPetRecords } from './commit_records'
 import { refreshTime } from './load_actions'
 import { getEditableHistory } from './pet_access'
 
@@ -24,6 +26,8 @@ export interface TreatmentSubmission {
   values: TreatmentFormValues
   /** The values that the owner changed since the form opened. */
   changes: Partial<TreatmentFormValues>
+  /** The note when the form opened. Sync may have replaced it since. */
+  initialNotes?: string
 }
 
 async function commitNewTreatment(
@@ -45,16 +49,27 @@ async function commitNewTreatment(
   return treatment
 }
 
+/** Returns the stored note if it arrived while the form was open. */
+function listUnseenNotes(
+  { id, notes }: Treatment,
+  initialNotes: string | undefined
+): ReplacedNote[] {
+  return notes && initialNotes !== undefined && notes !== initialNotes
+    ? [{ id: createUuid(), treatmentId: id, notes }]
+    : []
+}
+
 /**
  * Writes `changes` onto the latest stored treatment. If there is none, because
  * the treatment is new or another device deleted it, stores `values` as new.
  */
 export function saveTreatment(
   store: AppStore,
-  { petId, treatmentId, values, changes }: TreatmentSubmission
+  { petId, treatmentId, values, changes, initialNotes }: TreatmentSubmission
 ): Promise<void> {
   return store.enqueue(async () => {
-    const { treatments, tombstones } = getEditableHistory(store, petId)
+    const history = getEditableHistory(store, petId)
+    const { treatments, tombstones } = history
     const stored = treatments.find(({ id }) => id === treatmentId)
     if (!stored) {
       const wasDeleted = tombstones.some(({ id }) => id === treatmentId)
@@ -68,9 +83,21 @@ export function saveTreatment(
     })
     if (!hasChangedFields(stored, fields)) return
     const timestamp = store.services.clock.getTimestamp()
-    await commitPetRecords(store, petId, [
-      { ...stored, ...fields, updatedAt: createUpdateStamp(timestamp, stored) }
-    ])
+    const replacedNotes = [
+      ...history.replacedNotes,
+      ...listUnseenNotes(stored, initialNotes)
+    ]
+    await commitPetDocument(
+      store,
+      petId,
+      updatePetDocument({ ...history, replacedNotes }, [
+        {
+          ...stored,
+          ...fields,
+          updatedAt: createUpdateStamp(timestamp, stored)
+        }
+      ])
+    )
   })
 }
 

@@ -2,7 +2,7 @@ import { isDataRecord, type DataRecord } from '../../domain/data_record'
 import { BUILT_IN_PRODUCTS } from '../../domain/product'
 import { DEFAULT_SETTINGS_RECORD } from '../../domain/settings'
 
-/** About 90,000 treatments. A monthly dose for one pet is 12 a year. */
+/** About 85,000 treatments. A monthly dose for one pet is 12 a year. */
 export const MAX_RECORD_FILE_BYTES = 32 * 1024 * 1024
 /** A photo from the app is 512 px wide. */
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024
