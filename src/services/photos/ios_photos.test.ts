@@ -1,11 +1,12 @@
 import { iosPhotos } from './ios_photos'
 
 const mockFileUris = new Set<string>()
-const mockPaths = { document: { uri: '' } }
+const mockPaths = { document: { uri: '' }, cache: { uri: 'file:///cache' } }
 const mockLaunchPicker = jest.fn()
 const mockRequestCamera = jest.fn()
 const mockResize = jest.fn()
 const mockSave = jest.fn()
+const mockWrite = jest.fn()
 
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -17,6 +18,12 @@ jest.mock('expo-file-system', () => {
       return mockFileUris.has(this.uri)
     }
     create() {}
+    write(contents: string, options: object) {
+      mockWrite(this.uri, contents, options)
+    }
+    async base64() {
+      return '/9j/'
+    }
     delete() {
       if (!mockFileUris.delete(this.uri))
         throw new Error(`No file has uri "${this.uri}"`)
@@ -109,6 +116,23 @@ test('a photo resolves after the document directory changes', () => {
 
 test('a missing file has no URI', () => {
   expect(iosPhotos.getPhotoUri('absent')).toBeUndefined()
+})
+
+test('a synced photo is written to the cache, then moved', async () => {
+  await iosPhotos.writePhoto('portrait', '/9j/')
+  expect(mockWrite).toHaveBeenCalledWith('file:///cache/portrait.jpg', '/9j/', {
+    encoding: 'base64'
+  })
+  expect([...mockFileUris]).toEqual(['file:///old/photos/portrait.jpg'])
+})
+
+test('a stored photo is read as Base64', async () => {
+  mockFileUris.add('file:///old/photos/portrait.jpg')
+  expect(await iosPhotos.readPhoto('portrait')).toBe('/9j/')
+})
+
+test('reading a missing file gives undefined', async () => {
+  expect(await iosPhotos.readPhoto('absent')).toBeUndefined()
 })
 
 test('deleting a missing file succeeds', async () => {
