@@ -7,6 +7,7 @@ test('the Unlock sheet opens again after it is swiped closed', async ({
 }) => {
   await app.openApp('free')
   await app.pressButton('Add pet')
+  await expect(app.getButton('Restore purchase')).toBeInViewport({ ratio: 1 })
   await app.getText('Room for every pet').hover()
 
   await page.mouse.down()

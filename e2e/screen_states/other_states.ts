@@ -9,8 +9,10 @@ function openSettings(app: AppPage): Promise<void> {
   return app.openTab('settings')
 }
 
-function openUnlockSheet(app: AppPage): Promise<void> {
-  return app.pressButton(app.t('pets.addPet'))
+async function openUnlockSheet(app: AppPage): Promise<void> {
+  await app.pressButton(app.t('pets.addPet'))
+  // A click on a control that is still sliding in would scroll the sheet's container.
+  await app.page.waitForTimeout(1000)
 }
 
 async function buyUnlock(app: AppPage): Promise<void> {

@@ -57,8 +57,7 @@ export const en = {
     emptyMessage:
       'Log flea, tick and heartworm doses, and always know what is due next.',
     emptyAction: 'Add a pet',
-    privacy: 'No account. Your records stay yours.',
-    noTreatments: 'No doses logged'
+    privacy: 'No account. Your records stay yours.'
   },
   petEditor: {
     addTitle: 'New pet',

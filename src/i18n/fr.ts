@@ -60,8 +60,7 @@ export const fr: Translation = {
     emptyMessage:
       'Notez les doses contre les puces, les tiques et le ver du cœur, et sachez toujours ce qui vient ensuite.',
     emptyAction: 'Ajouter un animal',
-    privacy: 'Sans compte. Vos données restent à vous.',
-    noTreatments: 'Aucune dose notée'
+    privacy: 'Sans compte. Vos données restent à vous.'
   },
   petEditor: {
     addTitle: 'Nouvel animal',
@@ -234,17 +233,16 @@ export const fr: Translation = {
     themes: { system: 'Système', light: 'Clair', dark: 'Sombre' }
   },
   sync: {
-    title: 'Synchronisation iCloud',
+    title: 'Synchro iCloud',
     status: {
-      off: 'Synchronisation désactivée : connectez-vous au compte iCloud de l’appareil',
+      off: 'Synchro désactivée : connectez-vous au compte iCloud de l’appareil',
       pending: 'Enregistré sur cet appareil, en attente d’iCloud',
       synced: 'À jour',
       storageFull:
         'iCloud est plein. Vos modifications restent sur cet appareil en attendant.',
       accountChanged:
         'En pause, car cet appareil utilise un autre compte iCloud',
-      failed:
-        'Synchronisation impossible. Vos données sont intactes sur cet appareil.'
+      failed: 'Synchro impossible. Vos données sont intactes sur cet appareil.'
     },
     accountAction: 'Utiliser ce compte',
     accountTitle: 'Synchroniser avec ce compte iCloud ?',

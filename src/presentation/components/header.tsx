@@ -24,6 +24,8 @@ export interface HeaderProps {
   actions?: HeaderAction[]
 }
 
+const BACK_BUTTON_SLOTS = { back: 1, cancel: 2 }
+
 function BackButton({ kind }: { kind: 'back' | 'cancel' }): ReactElement {
   const { t } = useLocale()
   const styles = useStyles()
@@ -55,12 +57,18 @@ export function Header({
 }: HeaderProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  // Both sides are as wide as the wider one, which keeps the title centered.
+  const slotCount = Math.max(
+    backButton ? BACK_BUTTON_SLOTS[backButton] : 0,
+    actions?.length ?? 0
+  )
+  const sideStyle = { minWidth: slotCount * MIN_TOUCH_SIZE }
   return (
     <PinnedView
       kind="navigation"
       style={[styles.bar, { paddingTop: Math.max(insets.top, spacing.sm) }]}
     >
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {backButton && <BackButton kind={backButton} />}
       </View>
       <View style={styles.title}>
@@ -76,7 +84,7 @@ export function Header({
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.actions]}>
+      <View style={[sideStyle, styles.actions]}>
         {actions?.map((action) => (
           <IconButton key={action.label} color="onHeader" {...action} />
         ))}
@@ -110,8 +118,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: spacing.xs,
     backgroundColor: colors.header
   },
-  side: { minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end' },
+
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cancel: {
     minHeight: MIN_TOUCH_SIZE,

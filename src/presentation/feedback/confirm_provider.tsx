@@ -11,6 +11,7 @@ import { Modal, Portal } from 'react-native-paper'
 import { AppText } from '../components/app_text'
 import { Button } from '../components/button'
 import { useAnnouncement } from '../hooks/use_announcement'
+import { useIsLargeText } from '../hooks/use_font_scale'
 import { useLocale } from '../hooks/use_locale'
 import { createStylesHook } from '../theme/theme'
 import { radii, spacing } from '../theme/tokens'
@@ -38,6 +39,7 @@ export function ConfirmProvider({
 }): ReactElement {
   const { t } = useLocale()
   const styles = useStyles()
+  const narrowMargins = useIsLargeText() && styles.narrowMargins
   const [question, setQuestion] = useState<OpenQuestion>()
   useAnnouncement(question?.title)
 
@@ -60,12 +62,12 @@ export function ConfirmProvider({
             visible
             onDismiss={() => answerQuestion(false)}
             overlayAccessibilityLabel={t('common.close')}
-            style={styles.overlay}
+            style={[styles.overlay, narrowMargins]}
             contentContainerStyle={styles.dialog}
           >
             <ScrollView
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, narrowMargins]}
             >
               <AppText
                 role="heading"
@@ -118,5 +120,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface
   },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.sm },
+  narrowMargins: { paddingHorizontal: spacing.md },
   message: { marginBottom: spacing.md }
 }))

@@ -93,7 +93,7 @@ export const fontSizes = {
 export const LINE_HEIGHT_RATIO = 1.4
 
 /** Text stops growing where a ten-letter word would no longer fit on a line. */
-export const MAX_FONT_SIZE_PER_WIDTH = 0.135
+export const MAX_FONT_SIZE_PER_WIDTH = 0.12
 
 /** The largest text size multiplier in the parts of a page that do not scroll. */
 export const FONT_SCALE_LIMITS = { navigation: 1.35, action: 2 } as const

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { canEditPet } from '../../../domain/entitlement'
 import { COVER_TYPES } from '../../../domain/product'
 import { findCoverage, getPetStatus } from '../../../domain/protection'
-import { formatPetKind, joinDetails, joinSpoken } from '../../../i18n/labels'
+import { formatPetKind, joinSpoken } from '../../../i18n/labels'
 import { AppText } from '../../components/app_text'
 import { CoverLabel } from '../../components/cover_label'
+import { Icon } from '../../components/icon'
 import { AdaptiveRow, Card, Divider, RowFill } from '../../components/layout'
 import { PetAvatar } from '../../components/pet_avatar'
 import { PetHeading } from '../../components/pet_heading'
@@ -27,10 +28,7 @@ export function PetCard(props: PetCardProps): ReactElement {
   const getLabels = useCoverageLabels()
   const status = getPetStatus(treatments, useStatusOptions())
   const isEditable = useAppState((state) => canEditPet(state, pet.id))
-  const subtitle = joinDetails([
-    formatPetKind(t, pet),
-    isEditable ? undefined : t('unlock.readOnly')
-  ])
+  const readOnlyText = isEditable ? undefined : t('unlock.readOnly')
   const covers = COVER_TYPES.map((coverType) => ({
     coverType,
     ...getLabels(coverType, findCoverage(treatments, coverType))
@@ -41,7 +39,8 @@ export function PetCard(props: PetCardProps): ReactElement {
       <Touchable
         aria-label={joinSpoken([
           pet.name,
-          subtitle,
+          formatPetKind(t, pet),
+          readOnlyText,
           t(`status.${status}`),
           ...covers.map(
             (cover) => `${t(`coverType.${cover.coverType}`)} ${cover.daysText}`
@@ -56,8 +55,16 @@ export function PetCard(props: PetCardProps): ReactElement {
             {pet.name}
           </AppText>
           <AppText size="caption" color="textSecondary">
-            {subtitle}
+            {formatPetKind(t, pet)}
           </AppText>
+          {readOnlyText && (
+            <View style={styles.readOnly}>
+              <Icon name="lock" size={13} />
+              <AppText size="caption" weight="medium" color="textSecondary">
+                {readOnlyText}
+              </AppText>
+            </View>
+          )}
         </PetHeading>
         {/* The key stops a recycled card from animating between two pets. */}
         <AdaptiveRow key={pet.id} style={styles.covers}>
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     gap: 10
   },
+  readOnly: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   summary: { gap: 10 },
   covers: { alignItems: 'flex-start', gap: 10 },
   cover: { gap: 3 }

@@ -52,7 +52,7 @@ export function PetCardFooter({
 
   return (
     <SplitRow style={styles.footer}>
-      {coverage ? (
+      {coverage && (
         <View
           accessible
           style={[styles.due, { flexBasis: MIN_DUE_WIDTH * fontScale }]}
@@ -64,10 +64,6 @@ export function PetCardFooter({
             {coverage.treatment.productNameSnapshot}
           </AppText>
         </View>
-      ) : (
-        <AppText size="caption" color="textSecondary">
-          {t('pets.noTreatments')}
-        </AppText>
       )}
       {quickCoverage && (
         <QuickLogButton
@@ -81,6 +77,7 @@ export function PetCardFooter({
           variant="tonal"
           icon="plus"
           label={t('treatment.log')}
+          style={!coverage && styles.onlyButton}
           onPress={() => openTreatmentForm({ petId: history.pet.id })}
         />
       )}
@@ -90,5 +87,6 @@ export function PetCardFooter({
 
 const styles = StyleSheet.create({
   footer: { rowGap: spacing.sm },
+  onlyButton: { flexGrow: 1 },
   due: { flexGrow: 1, flexShrink: 1 }
 })

@@ -13,6 +13,7 @@ import { PetHeading } from '../../components/pet_heading'
 import { Touchable } from '../../components/touchable'
 import { useStatusOptions } from '../../hooks/use_app_store'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
+import { useIsLargeText } from '../../hooks/use_font_scale'
 import { useLocale } from '../../hooks/use_locale'
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens'
 import { TimelineTrack } from './timeline_track'
@@ -27,6 +28,7 @@ export function TimelineCard({
   const navigation = useNavigation()
   const options = useStatusOptions()
   const getLabels = useCoverageLabels()
+  const isLargeText = useIsLargeText()
   const petStatus = getPetStatus(treatments, options)
 
   function openPet(): void {
@@ -49,7 +51,7 @@ export function TimelineCard({
           </AppText>
         </PetHeading>
       </Touchable>
-      <View>
+      <View style={isLargeText && styles.spacedRows}>
         {listCoverages(treatments).map((coverage) => {
           const { status, dateText, daysText, dueText, spokenText } = getLabels(
             coverage.coverType,
@@ -84,5 +86,6 @@ export function TimelineCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, gap: spacing.xs },
+  spacedRows: { gap: spacing.lg },
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }
 })
