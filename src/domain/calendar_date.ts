@@ -10,14 +10,19 @@ export type CalendarDate = string
 export type LocalDateTime = string
 
 const MILLISECONDS_PER_DAY = 86_400_000
+const SHORT_MONTHS = ['04', '06', '09', '11']
 const CALENDAR_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/
 
+/** Runs on every stored treatment at launch, so it parses only late February. */
 export function isCalendarDate(value: unknown): value is CalendarDate {
   if (typeof value !== 'string' || !CALENDAR_DATE_PATTERN.test(value)) {
     return false
   }
-  // Only days 29 to 31 depend on the month.
-  return value.slice(8) <= '28' || addDays(value, 0) === value
+  const day = value.slice(8)
+  if (day <= '28') return true
+  const month = value.slice(5, 7)
+  if (month === '02') return addDays(value, 0) === value
+  return day !== '31' || !SHORT_MONTHS.includes(month)
 }
 
 /** Returns the day count since 1970-01-01. Cheap enough for a loop over a history. */

@@ -25,15 +25,21 @@ export type DataRecord = PetRecord | HouseholdRecord
 
 export type UnknownFields = Record<string, unknown>
 
-/** Ids become storage keys and file names, so they hold no separator. */
-const ID_PATTERN = /^[\w-]{1,64}$/
+const MAX_ID_LENGTH = 64
 
 export function isObject(value: unknown): value is UnknownFields {
   return typeof value === 'object' && value !== null
 }
 
 export function isId(value: unknown): value is string {
-  return typeof value === 'string' && ID_PATTERN.test(value)
+  return (
+    typeof value === 'string' && value !== '' && value.length <= MAX_ID_LENGTH
+  )
+}
+
+/** A pet's id goes into a URL, and a photo's into a file name. */
+function isPathSegment(value: unknown): boolean {
+  return isId(value) && /^[\w-]+$/.test(value)
 }
 
 export function isOneOf(value: unknown, options: readonly unknown[]): boolean {
@@ -67,7 +73,7 @@ function hasPetFields(fields: UnknownFields): boolean {
     isOneOf(fields.species, SPECIES) &&
     isOptionalString(fields.breed) &&
     (fields.photoAttachmentId === undefined ||
-      isId(fields.photoAttachmentId)) &&
+      isPathSegment(fields.photoAttachmentId)) &&
     Number.isSafeInteger(fields.createdAt)
   )
 }
@@ -121,7 +127,7 @@ export function isDataRecord(value: unknown): value is DataRecord {
     case 'treatment':
       return isId(value.petId) && (value.deleted || hasTreatmentFields(value))
     case 'pet':
-      return value.deleted || hasPetFields(value)
+      return isPathSegment(value.id) && (value.deleted || hasPetFields(value))
     case 'product':
       return value.deleted || hasProductFields(value)
     case 'settings':

@@ -123,6 +123,7 @@ export function useTreatmentForm(
       petId,
       treatmentId,
       values: submitted,
+      initialNotes: initialValues.notes,
       changes
     })
     closeForm()
