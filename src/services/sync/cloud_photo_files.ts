@@ -1,8 +1,6 @@
-import type {
-  CloudFileMetadata,
-  ICloudDocumentsModule
-} from '../../../modules/icloud-documents/icloud_documents_module'
+import type { CloudFileMetadata } from '../../../modules/icloud-documents/icloud_documents_module'
 import { getPhotoId, type DataRecord } from '../../domain/data_record'
+import type { AccountFiles } from './account_files'
 import { MAX_PHOTO_BYTES } from './cloud_limits'
 import type { PhotoReader } from './sync_store'
 
@@ -25,7 +23,7 @@ export class CloudPhotoFiles {
   private readonly skippedNames = new Set<string>()
 
   constructor(
-    private readonly documents: ICloudDocumentsModule,
+    private readonly documents: AccountFiles,
     private readonly readers: Map<string, PhotoReader>
   ) {}
 

@@ -1,16 +1,14 @@
-import type {
-  CloudFileMetadata,
-  ICloudDocumentsModule
-} from '../../../modules/icloud-documents/icloud_documents_module'
+import type { CloudFileMetadata } from '../../../modules/icloud-documents/icloud_documents_module'
 import type { DataRecord } from '../../domain/data_record'
 import { parseRecordFile, serializeRecordFile } from '../../domain/record_file'
-import { selectNewerRecords } from '../../domain/record_version'
+import type { AccountFiles } from './account_files'
 import {
   isCloudRecord,
   isWithinFileLimit,
   MAX_RECORD_FILE_BYTES
 } from './cloud_limits'
-import type { RecordIndex } from './record_index'
+import { visitInBatches } from './record_batches'
+import { RecordIndex } from './record_index'
 import { INITIAL_CURSOR } from './sync_store'
 
 const RECORD_FILE_PATTERN = /^records-.+\.json$/
@@ -42,6 +40,11 @@ const ABSENT_CONTENTS: OwnContents = {
   cursor: INITIAL_CURSOR
 }
 
+/** Defers validation, which `indexFile` does in batches. */
+function isAnyValue(_value: unknown): _value is unknown {
+  return true
+}
+
 /**
  * Reads the file of every installation into `index`, and writes `index` to this
  * installation's file. It writes only after it has read that file, so the file
@@ -52,7 +55,7 @@ export class CloudRecordFiles {
   private ownName = ''
 
   constructor(
-    private readonly documents: ICloudDocumentsModule,
+    private readonly documents: AccountFiles,
     private readonly index: RecordIndex,
     private readonly installationId: string
   ) {}
@@ -162,20 +165,41 @@ export class CloudRecordFiles {
     return this.indexFile(name, text)
   }
 
-  private indexFile(name: string, text: string): FileState {
-    const file = parseRecordFile(text, isCloudRecord)
+  private async indexFile(name: string, text: string): Promise<FileState> {
+    const file = parseRecordFile(text, isAnyValue)
     if (file.status !== 'valid') return SKIPPED_FILE
-    const { records, invalidRecords } = file
-    records.forEach((record) => this.index.addRecord(record))
+    const records: DataRecord[] = []
+    const invalidRecords: unknown[] = []
+    await visitInBatches(file.records, (value) => {
+      if (isCloudRecord(value)) {
+        records.push(value)
+        this.index.addRecord(value)
+      } else {
+        invalidRecords.push(value)
+      }
+    })
     const state: FileState = {
       status: 'read',
       skippedCount: invalidRecords.length
     }
     if (!name.includes(this.installationId)) return state
 
-    const isComplete =
-      selectNewerRecords(records, this.index.listRecords()).length === 0
-    const cursor = isComplete ? this.index.cursor : undefined
+    const cursor = await this.getCursorIfComplete(records)
     return { ...state, ownContents: { text, records, invalidRecords, cursor } }
+  }
+
+  /** Returns undefined if `records` lacks a version that the index holds. */
+  private async getCursorIfComplete(
+    records: DataRecord[]
+  ): Promise<number | undefined> {
+    const ownIndex = new RecordIndex()
+    await visitInBatches(records, (record) => ownIndex.addRecord(record))
+    const ownCursor = ownIndex.cursor
+    // Read before the batches, so that a push between two of them is unwritten.
+    const { cursor } = this.index
+    await visitInBatches(this.index.listRecords(), (record) =>
+      ownIndex.addRecord(record)
+    )
+    return ownIndex.cursor === ownCursor ? cursor : undefined
   }
 }

@@ -1,7 +1,5 @@
-import type {
-  CloudFileMetadata,
-  ICloudDocumentsModule
-} from '../../../modules/icloud-documents/icloud_documents_module'
+import type { CloudFileMetadata } from '../../../modules/icloud-documents/icloud_documents_module'
+import type { AccountFiles } from './account_files'
 import { CloudPhotoFiles } from './cloud_photo_files'
 import { CloudRecordFiles } from './cloud_record_files'
 import type { RecordIndex } from './record_index'
@@ -30,7 +28,7 @@ export class ICloudContainer {
   private hasWriteSinceListing = false
 
   constructor(
-    private readonly documents: ICloudDocumentsModule,
+    private readonly documents: AccountFiles,
     { index, photoReaders }: LocalItems,
     installationId: string
   ) {

@@ -1,6 +1,7 @@
 import {
   launchICloudDevice,
-  transferAllFiles
+  transferAllFiles,
+  type ICloudDevice
 } from '../../../tests/support/icloud_device'
 import { SimulatedAccount } from '../../../tests/support/simulated_icloud'
 import {
@@ -16,6 +17,7 @@ import { getPetKey } from '../../store/record_storage'
 import { acceptAccountChange } from '../../store/sync_actions'
 import { MAX_RECORD_FILE_BYTES, MAX_RECORD_LENGTH } from './cloud_limits'
 import { SERVER_UNAVAILABLE_ERROR_CODE } from './icloud_container'
+import { RECORD_BATCH_SIZE } from './record_batches'
 import { RETRY_DELAY_MILLISECONDS } from './sync_delays'
 
 const OWN_NAME = 'records-phone-1.json'
@@ -278,4 +280,77 @@ describe('after an account change', () => {
     expect(readCloudRecords()).toEqual([dog, dose])
     expect(phone.state.histories[0].treatments).toEqual([dose])
   })
+})
+
+describe('an account change during a sync', () => {
+  /** Changes the account after the sync has checked it and listed the files. */
+  async function changeAccountAfterListing(phone: ICloudDevice) {
+    const secondAccount = new SimulatedAccount('second-account')
+    secondAccount.storeFile(OTHER_NAME, serializeRecordFile([dose]))
+    const listing = await phone.documents.listFiles()
+    jest
+      .spyOn(phone.documents, 'listFiles')
+      .mockImplementationOnce(async () => {
+        phone.documents.setAccount(secondAccount)
+        phone.documents.transferFiles()
+        await phone.documents.startDownload(OTHER_NAME)
+        phone.documents.completeDownloads()
+        return listing?.map((file) => ({ ...file, modifiedAt: 0 })) ?? null
+      })
+    await transferAllFiles(phone)
+  }
+
+  async function launchInterruptedPhone() {
+    account.storeFile(OTHER_NAME, serializeRecordFile([]))
+    const phone = await launchSyncedPhone([dog])
+    await updatePet(phone.store, dog.id, { name: 'Rex' })
+    await changeAccountAfterListing(phone)
+    return phone
+  }
+
+  test('writes nothing to the new account', async () => {
+    const phone = await launchInterruptedPhone()
+    expect(phone.documents.writtenNames).toEqual([])
+  })
+
+  test('reads nothing from the new account', async () => {
+    const phone = await launchInterruptedPhone()
+    expect(phone.state.histories[0].treatments).toEqual([])
+  })
+
+  test('gives the status accountChanged', async () => {
+    const phone = await launchInterruptedPhone()
+    expect(phone.state.syncStatus).toBe('accountChanged')
+  })
+})
+
+describe('a file of several batches', () => {
+  const doses = Array.from({ length: RECORD_BATCH_SIZE * 2 }, (_, index) =>
+    createDose(1, { id: `dose-${index}` })
+  )
+
+  test('merges every record', async () => {
+    account.storeFile(OTHER_NAME, serializeRecordFile(doses))
+    const phone = await launchSyncedPhone([dog])
+    expect(phone.state.histories[0].treatments).toHaveLength(doses.length)
+  })
+
+  test('is not written again at launch', async () => {
+    const phone = await launchSyncedPhone([dog, ...doses])
+    await phone.relaunchApp()
+    await transferAllFiles(phone)
+    expect(phone.documents.writtenNames).toEqual([])
+  })
+
+  test.each([0, 1, 2, 3, 4])(
+    'receives an edit made %i ms into the launch merge',
+    async (delayMilliseconds) => {
+      const phone = await launchSyncedPhone([dog, ...doses])
+      await phone.relaunchApp()
+      await jest.advanceTimersByTimeAsync(delayMilliseconds)
+      await updatePet(phone.store, dog.id, { name: 'Rex' })
+      await transferAllFiles(phone)
+      expect(account.readText(OWN_NAME)).toContain('Rex')
+    }
+  )
 })

@@ -2,6 +2,7 @@ import type { ICloudDocumentsModule } from '../../../modules/icloud-documents/ic
 import type { KeyValueStorage } from '../storage/storage'
 import { Emitter } from '../subscription'
 import { createTaskQueue } from '../task_queue'
+import { createAccountFiles } from './account_files'
 import { ICloudAccount } from './icloud_account'
 import { ICloudContainer, type LocalItems } from './icloud_container'
 import { RecordIndex } from './record_index'
@@ -37,7 +38,7 @@ export function createICloudSyncStore(
     const accountStatus = await account.checkAccount()
     if (accountStatus === 'accepted' && (await documents.openContainer())) {
       container ??= new ICloudContainer(
-        documents,
+        createAccountFiles(documents, account),
         localItems,
         await documents.getInstallationId()
       )
