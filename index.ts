@@ -15,6 +15,7 @@ import { createIosNotifier } from './src/services/notifier/ios_notifier'
 import { iosPdfExporter } from './src/services/pdf/ios_pdf_exporter'
 import { IosPdfViewer } from './src/services/pdf/ios_pdf_viewer'
 import { iosPhotos } from './src/services/photos/ios_photos'
+import { iosScreenReader } from './src/services/screen_reader/ios_screen_reader'
 import type { Services } from './src/services/services'
 import { createICloudSyncStore } from './src/services/sync/icloud_sync_store'
 import { createIosWidget } from './src/services/widget/ios_widget'
@@ -26,6 +27,7 @@ const services: Services = {
   notifier: createIosNotifier(systemClock),
   pdfExporter: iosPdfExporter,
   photos: iosPhotos,
+  screenReader: iosScreenReader,
   storage: AsyncStorage,
   syncStore: createICloudSyncStore(iCloudDocuments, AsyncStorage),
   widget: createIosWidget(),

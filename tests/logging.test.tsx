@@ -64,6 +64,17 @@ describe('the one-tap log', () => {
     )
   })
 
+  test('with VoiceOver on, Undo takes the focus and does not time out', async () => {
+    const { screenReader } = await renderApp([dog, createDose(31)])
+    screenReader.isOn = true
+
+    await pressButton('Log again today')
+    await advanceTime(30_000)
+
+    expect(screenReader.focusCount).toBe(1)
+    expect(getButton('Undo')).toBeOnTheScreen()
+  })
+
   test('a Protected pet has no button on its card', async () => {
     await renderApp([dog, createDose(1)])
 

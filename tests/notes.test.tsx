@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
 import { createTreatment } from '../dev/sample_data/records'
 import * as historySearch from '../src/domain/history_search'
 import {
@@ -186,13 +185,14 @@ describe('the limit', () => {
   })
 
   test('VoiceOver announces the excess', async () => {
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility')
-    await renderApp([dog, createDose(5)])
+    const { screenReader } = await renderApp([dog, createDose(5)])
     await openDose()
 
     await enterText('Notes', 'a'.repeat(502))
 
-    expect(announce).toHaveBeenLastCalledWith(
+    await advanceTime(500)
+
+    expect(screenReader.announcements).toContain(
       'Remove 2 characters to save. Nothing has been cut.'
     )
   })

@@ -1,5 +1,5 @@
 import { version } from '../../package.json'
-import type { Language } from '../../src/domain/settings'
+import type { Language, Theme } from '../../src/domain/settings'
 import type { Device } from '../../src/services/device/device'
 import { Emitter } from '../../src/services/subscription'
 
@@ -8,6 +8,7 @@ export class FakeDevice implements Device {
   language: Language = 'en'
   regionCode: string | null = 'US'
   fontScale = 1
+  nativeTheme: Theme = 'system'
   hapticCount = 0
   settingsOpenCount = 0
   readonly foregroundEvents = new Emitter()
@@ -17,6 +18,10 @@ export class FakeDevice implements Device {
 
   useFontScale(): number {
     return this.fontScale
+  }
+
+  setNativeTheme(theme: Theme): void {
+    this.nativeTheme = theme
   }
 
   async openSystemSettings(): Promise<void> {

@@ -5,6 +5,7 @@ import { FakeDevice } from './fake_device'
 import { FakeNotifier } from './fake_notifier'
 import { FakePdfExporter } from './fake_pdf_exporter'
 import { FakePhotos } from './fake_photos'
+import { FakeScreenReader } from './fake_screen_reader'
 import { FakeSyncStore } from './fake_sync_store'
 import { FakeWidget } from './fake_widget'
 import { MemoryStorage } from './memory_storage'
@@ -16,6 +17,7 @@ export interface FakeServices extends Services {
   notifier: FakeNotifier
   pdfExporter: FakePdfExporter
   photos: FakePhotos
+  screenReader: FakeScreenReader
   storage: MemoryStorage
   syncStore: FakeSyncStore
   widget: FakeWidget
@@ -41,6 +43,7 @@ export function createFakeServices(views?: Partial<NativeViews>): FakeServices {
     notifier: new FakeNotifier(clock),
     pdfExporter: new FakePdfExporter(),
     photos: new FakePhotos(),
+    screenReader: new FakeScreenReader(),
     storage: new MemoryStorage(),
     syncStore: new FakeSyncStore(),
     widget: new FakeWidget()

@@ -19,7 +19,12 @@ export const en = {
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved.'
   },
-  tabs: { pets: 'Pets', timeline: 'Timeline', settings: 'Settings' },
+  tabs: {
+    position: 'Tab {{position}} of {{total}}',
+    pets: 'Pets',
+    timeline: 'Timeline',
+    settings: 'Settings'
+  },
   species: { dog: 'Dog', cat: 'Cat' },
   coverType: { flea: 'Flea', tick: 'Tick', heartworm: 'Heartworm' },
   status: {

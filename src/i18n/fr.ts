@@ -22,7 +22,12 @@ export const fr: Translation = {
     discardTitle: 'Abandonner les modifications ?',
     discardMessage: 'Votre saisie n’a pas été enregistrée.'
   },
-  tabs: { pets: 'Animaux', timeline: 'Chronologie', settings: 'Réglages' },
+  tabs: {
+    position: 'Onglet {{position}} sur {{total}}',
+    pets: 'Animaux',
+    timeline: 'Chronologie',
+    settings: 'Réglages'
+  },
   species: { dog: 'Chien', cat: 'Chat' },
   coverType: { flea: 'Puces', tick: 'Tiques', heartworm: 'Ver du cœur' },
   status: {

@@ -6,6 +6,7 @@ import type { Device } from './device/device'
 import type { Notifier } from './notifier/notifier'
 import type { PdfExporter, PdfViewerProps } from './pdf/pdf_exporter'
 import type { Photos } from './photos/photos'
+import type { ScreenReader } from './screen_reader/screen_reader'
 import type { KeyValueStorage } from './storage/storage'
 import type { SyncStore } from './sync/sync_store'
 import type { Widget } from './widget/widget'
@@ -18,6 +19,7 @@ export interface Services {
   notifier: Notifier
   pdfExporter: PdfExporter
   photos: Photos
+  screenReader: ScreenReader
   storage: KeyValueStorage
   syncStore: SyncStore
   widget: Widget

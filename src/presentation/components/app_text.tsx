@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 import { useMaxFontScale } from '../hooks/use_font_scale'
+import { useLanguage } from '../hooks/use_locale'
 import { useColors } from '../theme/theme'
 import {
   fonts,
@@ -32,6 +33,7 @@ export function AppText({
     <Text
       // React Native keeps a stale layout when the system text size changes.
       key={maxFontScale}
+      accessibilityLanguage={useLanguage()}
       maxFontSizeMultiplier={maxFontScale}
       style={[
         styles[size],

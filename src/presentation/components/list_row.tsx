@@ -7,6 +7,7 @@ import { spacing } from '../theme/tokens'
 import { AppText } from './app_text'
 import { IconTile } from './icon'
 import { AdaptiveRow, Card, Divider, RowFill } from './layout'
+import { SpokenGroup } from './spoken_group'
 import { Touchable } from './touchable'
 
 interface ListRowProps {
@@ -34,11 +35,13 @@ export function ListRow({
   const content = (
     <AdaptiveRow style={isCompact ? styles.compactRow : styles.row}>
       {!isLargeText && <IconTile name={icon} />}
-      <RowFill accessible={!onPress}>
-        <AppText weight="medium">{title}</AppText>
-        <AppText size="caption" color="textSecondary">
-          {subtitle}
-        </AppText>
+      <RowFill>
+        <SpokenGroup accessible={!onPress}>
+          <AppText weight="medium">{title}</AppText>
+          <AppText size="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </SpokenGroup>
       </RowFill>
       {children}
     </AdaptiveRow>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { useIsLargeText, useMaxFontScale } from '../hooks/use_font_scale'
-import { useLocale } from '../hooks/use_locale'
+import { useLanguage, useLocale } from '../hooks/use_locale'
 import { createStylesHook, useAppColorScheme, useColors } from '../theme/theme'
 import { fonts, fontSizes, radii, spacing } from '../theme/tokens'
 import { IconButton } from './button'
@@ -19,6 +19,7 @@ function ThemedInput({ style, ...props }: InputProps): ReactElement {
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primary}
       maxFontSizeMultiplier={useMaxFontScale(fontSizes.body)}
+      accessibilityLanguage={useLanguage()}
       keyboardAppearance={useAppColorScheme()}
       style={[useStyles().input, style]}
       {...props}

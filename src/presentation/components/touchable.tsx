@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle
 } from 'react-native'
+import { useLanguage } from '../hooks/use_locale'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -16,6 +17,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      accessibilityLanguage={useLanguage()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

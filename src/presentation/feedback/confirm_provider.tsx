@@ -6,15 +6,17 @@ import {
   type ReactElement,
   type ReactNode
 } from 'react'
-import { Keyboard, ScrollView } from 'react-native'
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { AppText } from '../components/app_text'
 import { Button } from '../components/button'
-import { useAnnouncement } from '../hooks/use_announcement'
+import { SpokenGroup } from '../components/spoken_group'
 import { useIsLargeText } from '../hooks/use_font_scale'
 import { useLocale } from '../hooks/use_locale'
 import { createStylesHook } from '../theme/theme'
 import { radii, spacing } from '../theme/tokens'
+
+const MAX_DIALOG_WIDTH = 400
 
 interface Question {
   title: string
@@ -39,9 +41,13 @@ export function ConfirmProvider({
 }): ReactElement {
   const { t } = useLocale()
   const styles = useStyles()
-  const narrowMargins = useIsLargeText() && styles.narrowMargins
+  const margin = useIsLargeText() ? spacing.md : spacing.xl
+  // On iOS, Paper applies `maxWidth` to the content but not to its background.
+  const width = Math.min(
+    MAX_DIALOG_WIDTH,
+    useWindowDimensions().width - 2 * margin
+  )
   const [question, setQuestion] = useState<OpenQuestion>()
-  useAnnouncement(question?.title)
 
   const confirm = useCallback<Confirm>((nextQuestion) => {
     Keyboard.dismiss()
@@ -62,21 +68,26 @@ export function ConfirmProvider({
             visible
             onDismiss={() => answerQuestion(false)}
             overlayAccessibilityLabel={t('common.close')}
-            style={[styles.overlay, narrowMargins]}
-            contentContainerStyle={styles.dialog}
+            style={styles.overlay}
+            contentContainerStyle={[styles.dialog, { width }]}
           >
             <ScrollView
               alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, narrowMargins]}
+              contentContainerStyle={[
+                styles.content,
+                { paddingHorizontal: margin }
+              ]}
             >
-              <AppText
-                role="heading"
-                size="heading"
-                weight="semibold"
-                isCentered
-              >
-                {question.title}
-              </AppText>
+              <SpokenGroup shouldTakeFocus>
+                <AppText
+                  role="heading"
+                  size="heading"
+                  weight="semibold"
+                  isCentered
+                >
+                  {question.title}
+                </AppText>
+              </SpokenGroup>
               <AppText
                 size="label"
                 color="textSecondary"
@@ -111,15 +122,17 @@ export function useConfirm(): Confirm {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { padding: spacing.xl, alignItems: 'center' },
+  overlay: { paddingVertical: spacing.xl, alignItems: 'center' },
   dialog: {
-    width: '100%',
-    maxWidth: 400,
     maxHeight: '100%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface
   },
-  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.sm },
-  narrowMargins: { paddingHorizontal: spacing.md },
+  content: {
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+    gap: spacing.sm
+  },
+
   message: { marginBottom: spacing.md }
 }))

@@ -1,11 +1,15 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { AppText } from '../components/app_text'
 import { Button } from '../components/button'
 import { Icon } from '../components/icon'
+import { SpokenGroup } from '../components/spoken_group'
 import { PinnedView } from '../components/text_scale'
+import { useAnnouncement } from '../hooks/use_announcement'
+import { useServices } from '../hooks/use_app_store'
+import { useLocale } from '../hooks/use_locale'
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens'
 import {
   useSnackbar,
@@ -16,29 +20,50 @@ import {
 const SHORT_DURATION_MILLISECONDS = 3_000
 const LONG_DURATION_MILLISECONDS = 8_000
 
+function useIsScreenReaderEnabled(): boolean {
+  const { screenReader } = useServices()
+  const [isEnabled, setIsEnabled] = useState(false)
+  useEffect(
+    () => void screenReader.isEnabled().then(setIsEnabled),
+    [screenReader]
+  )
+  return isEnabled
+}
+
 function SnackbarView({
   id,
   message,
   isError,
-  actions
+  actions = []
 }: VisibleSnackbar): ReactElement {
+  const { t } = useLocale()
   const { hideSnackbar } = useSnackbar()
+  const hasActions = actions.length > 0
+  // Reaching Undo with VoiceOver takes longer than any timeout allows.
+  const isPersistent = useIsScreenReaderEnabled() && hasActions
+  useAnnouncement(isPersistent ? undefined : message)
+  const duration =
+    hasActions || isError
+      ? LONG_DURATION_MILLISECONDS
+      : SHORT_DURATION_MILLISECONDS
+
+  useEffect(() => {
+    if (isPersistent) return
+    const timer = setTimeout(() => hideSnackbar(id), duration)
+    return () => clearTimeout(timer)
+  }, [isPersistent, duration, hideSnackbar, id])
 
   return (
     <Snackbar
       visible
-      duration={
-        actions || isError
-          ? LONG_DURATION_MILLISECONDS
-          : SHORT_DURATION_MILLISECONDS
-      }
+      duration={Infinity}
       onDismiss={() => hideSnackbar(id)}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
-      contentStyle={actions && styles.contentWithActions}
+      contentStyle={hasActions && styles.contentWithActions}
     >
       <PinnedView kind="action">
-        <View style={styles.messageRow}>
+        <SpokenGroup shouldTakeFocus={isPersistent} style={styles.messageRow}>
           <Icon
             name={isError ? 'alert-circle' : 'check-circle'}
             color="onInverseSurface"
@@ -46,9 +71,9 @@ function SnackbarView({
           <AppText size="label" color="onInverseSurface" style={styles.message}>
             {message}
           </AppText>
-        </View>
+        </SpokenGroup>
         <View style={styles.actions}>
-          {actions?.map(({ label, onPress }) => (
+          {actions.map(({ label, onPress }) => (
             <Button
               key={label}
               variant="inverse"
@@ -59,6 +84,13 @@ function SnackbarView({
               }}
             />
           ))}
+          {isPersistent && (
+            <Button
+              variant="inverse"
+              label={t('common.close')}
+              onPress={() => hideSnackbar(id)}
+            />
+          )}
         </View>
       </PinnedView>
     </Snackbar>

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode
 } from 'react'
-import { useAnnouncement } from '../hooks/use_announcement'
+import { Keyboard } from 'react-native'
 
 export interface SnackbarContent {
   message: string
@@ -36,11 +36,12 @@ export function SnackbarProvider({
 }): ReactElement {
   const [snackbar, setSnackbar] = useState<VisibleSnackbar>()
   const lastId = useRef(0)
-  useAnnouncement(snackbar?.message)
 
   const controls = useMemo<SnackbarControls>(
     () => ({
       showSnackbar(content) {
+        // The keyboard would cover it.
+        Keyboard.dismiss()
         lastId.current += 1
         setSnackbar({ ...content, id: lastId.current })
         return lastId.current

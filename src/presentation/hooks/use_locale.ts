@@ -9,8 +9,12 @@ export interface Locale {
   language: Language
 }
 
+export function useLanguage(): Language {
+  return useAppState((state) => state.settings.language)
+}
+
 export function useLocale(): Locale {
-  const language = useAppState((state) => state.settings.language)
+  const language = useLanguage()
   const { t } = useTranslation('translation', { i18n, lng: language })
   return { t, language }
 }

@@ -30,7 +30,7 @@ export function TabBar({
       ]}
     >
       <PinnedView kind="navigation" role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon, labelKey }) => {
+        {TABS.map(({ name, icon, labelKey }, index) => {
           const isSelected = state.routes[state.index]?.name === name
           const color = isSelected ? 'primary' : 'textSecondary'
           return (
@@ -39,6 +39,13 @@ export function TabBar({
               role="tab"
               aria-label={t(labelKey)}
               aria-selected={isSelected}
+              // iOS has no trait for this role, so the value states it.
+              accessibilityValue={{
+                text: t('tabs.position', {
+                  position: index + 1,
+                  total: TABS.length
+                })
+              }}
               style={styles.tab}
               onPress={() => navigation.navigate(name)}
             >

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen'
 import { Component, type ReactElement, type ReactNode } from 'react'
 import { Button } from '../components/button'
 import { useLocale } from '../hooks/use_locale'
@@ -28,6 +29,11 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true }
+  }
+
+  componentDidCatch(): void {
+    // After a failed first render, the splash screen would cover the error page.
+    SplashScreen.hide()
   }
 
   render(): ReactNode {

@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   type ReactElement,
   type ReactNode
 } from 'react'
@@ -12,7 +13,7 @@ import {
   type MD3Theme
 } from 'react-native-paper'
 import { memoizeByIdentity } from '../../domain/memoize'
-import { useAppState } from '../hooks/use_app_store'
+import { useAppState, useServices } from '../hooks/use_app_store'
 import { darkColors, lightColors, radii, type Colors } from './tokens'
 
 export type ColorScheme = 'light' | 'dark'
@@ -60,6 +61,9 @@ export function ThemeProvider({
   const theme = useAppState((state) => state.settings.theme)
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const scheme = theme === 'system' ? systemScheme : theme
+  const { device } = useServices()
+  useEffect(() => device.setNativeTheme(theme), [device, theme])
+
   return (
     <ColorSchemeContext value={scheme}>
       <PaperProvider theme={PAPER_THEMES[scheme]}>{children}</PaperProvider>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { Keyboard } from 'react-native'
 import type { StackParamList } from '../navigation/routes'
 import { useEditGate } from '../unlock/use_unlock_gate'
 
@@ -9,5 +10,9 @@ export function useOpenTreatmentForm(): (
   const navigation = useNavigation()
   const runEdit = useEditGate()
   return (params) =>
-    runEdit(params.petId, () => navigation.navigate('TreatmentForm', params))
+    runEdit(params.petId, () => {
+      // The form scrolls to its focused field only when the keyboard moves.
+      Keyboard.dismiss()
+      navigation.navigate('TreatmentForm', params)
+    })
 }

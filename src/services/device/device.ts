@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/settings'
+import type { Language, Theme } from '../../domain/settings'
 import type { Unsubscribe } from '../subscription'
 
 export interface Device {
@@ -8,6 +8,8 @@ export interface Device {
   regionCode: string | null
   /** A React hook that returns the system text size multiplier. */
   useFontScale(): number
+  /** Applies `theme` to system controls, such as the switch and the share sheet. */
+  setNativeTheme(theme: Theme): void
   openSystemSettings(): Promise<void>
   playSuccessHaptic(): Promise<void>
   onForeground(listener: () => void): Unsubscribe

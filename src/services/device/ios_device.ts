@@ -2,7 +2,7 @@ import Constants from 'expo-constants'
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
 import { openSettings } from 'expo-linking'
 import { getLocales } from 'expo-localization'
-import { useWindowDimensions } from 'react-native'
+import { Appearance, useWindowDimensions } from 'react-native'
 import { selectLanguage } from '../../domain/settings'
 import { onBackground, onForeground } from './app_lifecycle'
 import type { Device } from './device'
@@ -15,6 +15,8 @@ export const iosDevice: Device = {
   language: selectLanguage(locales.map((locale) => locale.languageCode)),
   regionCode: locales[0].regionCode,
   useFontScale: () => useWindowDimensions().fontScale,
+  setNativeTheme: (theme) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   openSystemSettings: openSettings,
   playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
   onForeground,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { findProductDueNext } from '../../../domain/history'
 import type { PetHistory } from '../../../domain/pet_document'
 import {
@@ -10,6 +10,7 @@ import {
 import { AppText } from '../../components/app_text'
 import { Button } from '../../components/button'
 import { SplitRow } from '../../components/layout'
+import { SpokenGroup } from '../../components/spoken_group'
 import { useAppState, useStatusOptions } from '../../hooks/use_app_store'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
 import { useFontScale } from '../../hooks/use_font_scale'
@@ -53,8 +54,7 @@ export function PetCardFooter({
   return (
     <SplitRow style={styles.footer}>
       {coverage && (
-        <View
-          accessible
+        <SpokenGroup
           style={[styles.due, { flexBasis: MIN_DUE_WIDTH * fontScale }]}
         >
           <AppText size="label" weight="medium">
@@ -63,7 +63,7 @@ export function PetCardFooter({
           <AppText size="caption" color="textSecondary">
             {coverage.treatment.productNameSnapshot}
           </AppText>
-        </View>
+        </SpokenGroup>
       )}
       {quickCoverage && (
         <QuickLogButton
@@ -88,5 +88,6 @@ export function PetCardFooter({
 const styles = StyleSheet.create({
   footer: { rowGap: spacing.sm },
   onlyButton: { flexGrow: 1 },
-  due: { flexGrow: 1, flexShrink: 1 }
+  // With `flexShrink` as well, Yoga would ignore the basis and never wrap.
+  due: { flexGrow: 1, maxWidth: '100%' }
 })

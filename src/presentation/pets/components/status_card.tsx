@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { COVER_TYPES, type CoverType } from '../../../domain/product'
 import { findCoverage, type Coverage } from '../../../domain/protection'
 import type { Treatment } from '../../../domain/treatment'
@@ -7,6 +7,7 @@ import { joinDetails } from '../../../i18n/labels'
 import { AppText } from '../../components/app_text'
 import { IconTile } from '../../components/icon'
 import { AdaptiveRow, Card, RowFill, SplitRow } from '../../components/layout'
+import { SpokenGroup } from '../../components/spoken_group'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
 import { useLocale } from '../../hooks/use_locale'
 import { COVER_ICONS } from '../../theme/icons'
@@ -23,7 +24,7 @@ function StatusRow({ coverType, coverage }: StatusRowProps): ReactElement {
   const { status, fraction, daysText, untilText, spokenText } =
     useCoverageLabels()(coverType, coverage)
   return (
-    <View accessible role="group" aria-label={spokenText}>
+    <SpokenGroup role="group" aria-label={spokenText}>
       <AdaptiveRow>
         <IconTile
           name={COVER_ICONS[coverType]}
@@ -59,7 +60,7 @@ function StatusRow({ coverType, coverage }: StatusRowProps): ReactElement {
           </AdaptiveRow>
         </RowFill>
       </AdaptiveRow>
-    </View>
+    </SpokenGroup>
   )
 }
 

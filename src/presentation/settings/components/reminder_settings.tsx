@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { Switch } from 'react-native-paper'
 import { MAX_LEAD_DAYS, MIN_LEAD_DAYS } from '../../../domain/settings'
 import { stepLeadDays, updateSettings } from '../../../store/settings_actions'
@@ -22,7 +22,7 @@ export function ReminderSettings(): ReactElement {
   async function changeLeadDays(step: number): Promise<void> {
     await stepLeadDays(store, step)
     const count = store.getState().settings.leadDays
-    AccessibilityInfo.announceForAccessibility(t('common.dayCount', { count }))
+    store.services.screenReader.announceMessage(t('common.dayCount', { count }))
   }
 
   return (
@@ -34,13 +34,16 @@ export function ReminderSettings(): ReactElement {
           remindersOn ? 'settings.reminderTime' : 'settings.remindersOff'
         )}
       >
-        <Switch
-          aria-label={t('settings.reminders')}
-          value={remindersOn}
-          onValueChange={(value) =>
-            runAction(() => updateSettings(store, { remindersOn: value }))
-          }
-        />
+        {/* On iOS, Switch ignores `aria-label` and aligns itself to the top. */}
+        <View>
+          <Switch
+            accessibilityLabel={t('settings.reminders')}
+            value={remindersOn}
+            onValueChange={(value) =>
+              runAction(() => updateSettings(store, { remindersOn: value }))
+            }
+          />
+        </View>
       </ListRow>
       {/* It stays enabled without reminders, because it also sets Expiring Soon. */}
       <ListRow

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native'
 import type { CalendarDate } from '../../../domain/calendar_date'
 import type { Pet } from '../../../domain/pet'
 import { getExpiryDate, type ProductSnapshot } from '../../../domain/treatment'
@@ -121,9 +121,9 @@ export function DoseCard({ pet, form }: DoseCardProps): ReactElement {
     isActive: isPickerOpen,
     hasError: !!dateError
   })
-  const halfStyle = {
+  const halfStyle: ViewStyle = {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexBasis: MIN_FIELD_WIDTH * useFontScale()
   }
   const dateText = formatDate(givenDate, language)

@@ -4,6 +4,7 @@ import type { Treatment } from '../../../domain/treatment'
 import { formatDate } from '../../../i18n/date_formats'
 import { AppText } from '../../components/app_text'
 import { Icon } from '../../components/icon'
+import { SpokenGroup } from '../../components/spoken_group'
 import { useIsLargeText } from '../../hooks/use_font_scale'
 import { useLocale } from '../../hooks/use_locale'
 import { createStylesHook } from '../../theme/theme'
@@ -54,12 +55,12 @@ export function LastNote({
   const { t, language } = useLocale()
   const date = formatDate(treatment.givenDate, language)
   return (
-    <View accessible>
+    <SpokenGroup>
       <NoteBlock
         notes={treatment.notes ?? ''}
         caption={t('notes.lastTime', { date })}
       />
-    </View>
+    </SpokenGroup>
   )
 }
 

@@ -4,7 +4,7 @@ import { AppText } from '../../components/app_text'
 import { Button } from '../../components/button'
 import { ListRow } from '../../components/list_row'
 import { ParasolIllustration } from '../../components/parasol_illustration'
-import { useAnnouncement } from '../../hooks/use_announcement'
+import { SpokenGroup } from '../../components/spoken_group'
 import { useLocale } from '../../hooks/use_locale'
 import { spacing } from '../../theme/tokens'
 import { PurchaseControls } from './purchase_controls'
@@ -26,11 +26,10 @@ export function UnlockContent({
 }: UnlockContentProps): ReactElement {
   const { t } = useLocale()
   const title = t(isUnlocked ? 'unlock.thanks' : 'unlock.title')
-  useAnnouncement(title)
 
   return (
     <>
-      <View style={styles.heading}>
+      <SpokenGroup key={title} shouldTakeFocus style={styles.heading}>
         <ParasolIllustration width={170} />
         <AppText role="heading" size="title" weight="semibold" isCentered>
           {title}
@@ -38,7 +37,7 @@ export function UnlockContent({
         <AppText size="label" color="textSecondary" isCentered>
           {t(isUnlocked ? 'unlock.thanksDetail' : 'unlock.subtitle')}
         </AppText>
-      </View>
+      </SpokenGroup>
       <View>
         {BENEFITS.map(({ name, icon }) => (
           <ListRow
