@@ -1,3 +1,6 @@
+// A zone far from UTC exposes any use of the local getters of Date.
+process.env.TZ = process.env.TEST_TIME_ZONE ?? 'America/Los_Angeles'
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native(?!/babel-preset)',

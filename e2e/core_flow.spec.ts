@@ -10,12 +10,12 @@ test('a new owner adds a dog, logs a dose in four taps, and keeps both after a r
   await app.openApp()
   await app.pressButton('Add a pet')
   await app.getField('Name').fill('Rex')
-  await app.pressButton('Save')
+  await app.pressSave()
 
   await app.pressButton('Log treatment')
   await app.openProductPicker()
   await app.pressButton(/^Simparica Trio, /)
-  await app.pressButton('Save')
+  await app.pressSave()
 
   const protectedRows = page.getByRole('group', {
     name: /, Protected, Until Feb 9/
@@ -34,7 +34,7 @@ test('a chosen photo is still shown after a reload', async ({ app, page }) => {
   await (await fileChooser).setFiles('assets/icon.png')
   await expect(app.getButton('Remove photo')).toBeVisible()
   await app.getField('Name').fill('Rex')
-  await app.pressButton('Save')
+  await app.pressSave()
   await expect(app.getButton('Log treatment')).toBeVisible()
 
   await page.reload()
@@ -51,6 +51,27 @@ test('a double tap on a card logs one dose and leaves the next card alone', asyn
 
   await expect(app.getText('Logged today')).toHaveCount(1)
   await expect(app.getText('Biscuit is due in 2 days')).toBeVisible()
+})
+
+test('a double tap on "Log treatment" does not save the form that it opens', async ({
+  app
+}) => {
+  await app.openApp('household')
+  await app.openPet('Miso')
+
+  await app.getButton('Log treatment').dblclick({ delay: 20 })
+
+  await expect(app.getField('Notes')).toBeVisible()
+  await expect(app.getText('Treatment saved')).toHaveCount(0)
+})
+
+test('a double tap on a chip adds one phrase', async ({ app }) => {
+  await app.openApp('household')
+  await app.openForm()
+
+  await app.getButton('With food').dblclick({ delay: 20 })
+
+  await expect(app.getField('Notes')).toHaveValue('With food')
 })
 
 test('a card keeps its position until the snackbar closes', async ({ app }) => {

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native'
 import {
   advanceTime,
+  chooseProduct,
   enterText,
+  getButton,
+  pressControl,
+  openPet,
   pressButton,
   relaunchApp,
   renderApp
@@ -63,6 +67,22 @@ describe('drafts', () => {
     expect(getNotesField()).toHaveDisplayValue('Red skin')
   })
 
+  test('a draft loses its dog product when the pet becomes a cat', async () => {
+    const services = await renderApp([dog])
+    await openNewForm()
+    await chooseProduct('K9 Advantix II')
+    await advanceTime(500)
+    await relaunchApp(services)
+    await openPet()
+    await pressButton('Edit pet')
+    await pressControl('radio', 'Cat')
+    await pressButton('Save')
+
+    await pressButton('Log treatment')
+
+    expect(getButton('Product for Biscuit, Choose a product')).toBeVisible()
+  })
+
   test('a saved form leaves no draft', async () => {
     await renderApp([dog, createDose(5)])
     await openNewForm()
@@ -74,7 +94,7 @@ describe('drafts', () => {
     expect(getNotesField()).toHaveDisplayValue('')
   })
 
-  test('the form says so when its draft cannot be written', async () => {
+  test('the form shows an error when its draft cannot be written', async () => {
     const { storage } = await renderApp([dog, createDose(5)])
     storage.shouldFailWrite = () => true
     await openDose()

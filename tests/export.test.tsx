@@ -121,7 +121,7 @@ test('a viewer that fails to load shows the failure state', async () => {
   expect(screen.getByText('The PDF couldn’t be made')).toBeVisible()
 })
 
-test('a failed share says so', async () => {
+test('a failed share shows an error', async () => {
   const { pdfExporter } = await renderUnlockedApp([dog, createDose(5)])
   jest
     .spyOn(pdfExporter, 'sharePdf')

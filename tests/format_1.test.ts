@@ -47,11 +47,11 @@ function createStoredServices() {
   return services
 }
 
-test('the stored records open whole', async () => {
+test('every stored record loads', async () => {
   expectSyncedRecords((await loadStore(createStoredServices())).getState())
 })
 
-test('the device-local data opens whole', async () => {
+test('all device-local data loads', async () => {
   const store = await loadStore(createStoredServices())
   expect(store.getState()).toMatchObject({
     entitlement: storedFiles['pawrasol:entitlement'].records[0],
@@ -74,7 +74,7 @@ test.each([
   expect(await account.checkAccount()).toBe(status)
 })
 
-test('the cloud file opens whole on a fresh install', async () => {
+test('every record of the cloud file loads on a fresh install', async () => {
   const account = new SimulatedAccount()
   account.storeFile('records-tablet-1.json', JSON.stringify(cloudFile))
   const phone = await launchICloudDevice(account, 'phone')

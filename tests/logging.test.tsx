@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { createTreatment } from '../dev/sample_data/records'
 import {
   advanceTime,
@@ -10,9 +10,9 @@ import {
   launchApp,
   logTreatment,
   openPet,
-  pickDate,
   pressButton,
   pressControl,
+  pressElement,
   queryButton,
   renderApp,
   waitForIdle
@@ -30,8 +30,8 @@ describe('the one-tap log', () => {
     const services = await renderApp([dog, createDose(31)])
     const button = getButton('Log again today')
 
-    fireEvent.press(button)
-    fireEvent.press(button)
+    pressElement(button)
+    pressElement(button)
     await waitForIdle()
 
     expect(await readStoredTreatments(services)).toHaveLength(2)
@@ -75,13 +75,23 @@ describe('the one-tap log', () => {
     expect(getButton('Undo')).toBeOnTheScreen()
   })
 
+  test('its snackbar closes with the page', async () => {
+    await renderApp([dog, createDose(31)])
+    await openPet()
+    await pressButton('Log again today')
+
+    await pressButton('Back')
+
+    expect(queryButton('Undo')).toBeNull()
+  })
+
   test('a Protected pet has no button on its card', async () => {
     await renderApp([dog, createDose(1)])
 
     expect(queryButton('Log again today')).toBeNull()
   })
 
-  test('a failed write says so and logs nothing', async () => {
+  test('a failed write shows an error and logs nothing', async () => {
     const { storage } = await renderApp([dog, createDose(31)])
     storage.shouldFailWrite = () => true
 
@@ -101,6 +111,29 @@ describe('the form', () => {
     await pressButton('Log second dose')
 
     expect(await readStoredTreatments(services)).toHaveLength(2)
+  })
+
+  test('Save works again after a notification interrupts that confirmation', async () => {
+    const { notifier } = await renderApp([dog, createDose(0)])
+    await openNewForm()
+    await enterText('Notes', 'Second dose')
+    await pressButton('Save')
+    act(() => notifier.tapNotification('deleted-pet'))
+    await waitForIdle()
+
+    await pressButton('Keep editing')
+
+    expect(getButton('Save')).toBeEnabled()
+  })
+
+  test('an untouched form that stays open for days follows today', async () => {
+    const services = await renderApp([dog, createDose(20)])
+    await openNewForm()
+    jest.setSystemTime(Date.now() + 3 * DAY_MILLISECONDS)
+
+    await foregroundApp(services)
+
+    expect(getButton('Date given, Jan 13, 2027')).toBeVisible()
   })
 
   test('Save without a product explains and keeps the typed lot number', async () => {
@@ -177,9 +210,9 @@ describe('the form', () => {
       await logTreatment('Heartgard Plus', '2027-01-05')
 
       for (let saveCount = 0; saveCount < 3; saveCount++) {
-        await pressButton('Heartgard Plus, Jan 5, 2027')
+        await pressButton(/^Heartgard Plus, Jan 5, 2027/)
         expect(getButton('Date given, Jan 5, 2027')).toBeVisible()
-        await pickDate('2027-01-05')
+        await enterText('Lot number', `00${saveCount}`)
         await pressButton('Save')
       }
 

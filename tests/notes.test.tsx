@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 import { createTreatment } from '../dev/sample_data/records'
 import * as historySearch from '../src/domain/history_search'
 import {
@@ -126,6 +127,16 @@ describe('phrases', () => {
 
     const end = 'Fine. Vomited after '.length
     expect(getNotesField()).toHaveProp('selection', { start: end, end })
+  })
+
+  test('an open keyboard does not consume the first tap on a chip', async () => {
+    await renderApp([dog, createDose(5)])
+
+    await openDose()
+
+    let scrollView = getButton('With food')
+    while (scrollView.type !== ScrollView) scrollView = scrollView.parent
+    expect(scrollView.props.keyboardShouldPersistTaps).toBe('handled')
   })
 
   test('a used chip is hidden', async () => {

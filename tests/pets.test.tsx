@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import {
   enterText,
   getButton,
   openPet,
   pressButton,
   pressControl,
+  pressElement,
   queryButton,
   relaunchApp,
   renderApp,
@@ -40,8 +41,8 @@ test('two taps on Save add one pet', async () => {
   await enterText('Name', 'Rex')
   const button = getButton('Save')
 
-  fireEvent.press(button)
-  fireEvent.press(button)
+  pressElement(button)
+  pressElement(button)
   await waitForIdle()
 
   expect((await loadStore(services)).getState().histories).toHaveLength(1)
@@ -64,7 +65,7 @@ test.each([
   }
 )
 
-test('a failed save says so and keeps the form', async () => {
+test('a failed save shows an error and keeps the form', async () => {
   const { storage } = await renderApp()
   storage.shouldFailWrite = () => true
   await pressButton('Add a pet')
@@ -122,6 +123,17 @@ describe('photos', () => {
     expect(queryPhoto()).toHaveProp('source', [
       { uri: 'file:///moved/photo-1.jpg' }
     ])
+  })
+
+  test('a removed photo stays removed after Save', async () => {
+    const services = await renderApp([{ ...dog, photoAttachmentId: 'photo' }])
+    await openEditor()
+
+    await pressButton('Remove photo')
+    await pressButton('Save')
+
+    const [{ pet }] = (await loadStore(services)).getState().histories
+    expect(pet.photoAttachmentId).toBeUndefined()
   })
 
   test('a missing file shows no photo', async () => {

@@ -33,7 +33,7 @@ test('a denied permission shows a banner that links to the system settings', asy
   expect(device.settingsOpenCount).toBe(1)
 })
 
-test('the banner goes when the permission is granted in the system settings', async () => {
+test('the banner is hidden when the permission is granted in the system settings', async () => {
   const services = await launchWithDeniedPermission()
   services.notifier.permission = 'granted'
 
@@ -42,7 +42,7 @@ test('the banner goes when the permission is granted in the system settings', as
   expect(screen.queryByText(BANNER_TEXT)).toBeNull()
 })
 
-test('the banner goes when reminders are turned off', async () => {
+test('the banner is hidden when reminders are turned off', async () => {
   await launchWithDeniedPermission()
 
   await turnRemindersOff()

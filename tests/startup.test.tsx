@@ -19,7 +19,7 @@ test('a failed load shows an error page and writes nothing', async () => {
   expect(storage.values).toEqual(valuesBefore)
 })
 
-test('Retry opens the app once storage answers', async () => {
+test('Retry opens the app once the read succeeds', async () => {
   const { storage } = await launchWithFailedReads()
   storage.shouldFailRead = () => false
 

@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within
-} from '@testing-library/react-native'
+import { act, render, screen, within } from '@testing-library/react-native'
 import { View } from 'react-native'
 import { App } from '../src/app'
 import { serializeRecordFile } from '../src/domain/record_file'
@@ -16,7 +10,11 @@ import {
   saveTreatment
 } from '../src/store/treatment_actions'
 import { launchICloudDevice, transferAllFiles } from './support/icloud_device'
-import { createAppServices, waitForIdle } from './support/render_app'
+import {
+  createAppServices,
+  pressElement,
+  waitForIdle
+} from './support/render_app'
 import {
   SimulatedAccount,
   SimulatedDocuments
@@ -50,7 +48,7 @@ function createAppDevice(name: string, fakes = createAppServices()) {
       </View>
     ),
     async pressButton(buttonName: string | RegExp) {
-      fireEvent.press(getScreen().getByRole('button', { name: buttonName }))
+      pressElement(getScreen().getByRole('button', { name: buttonName }))
       await waitForIdle()
     }
   }

@@ -4,11 +4,13 @@ import { createPet } from '../dev/sample_data/records'
 import type { DataRecord } from '../src/domain/data_record'
 import { createTreatmentTombstone } from '../src/domain/treatment'
 import {
+  advanceTime,
   enterText,
   openPet,
   openTab,
   pressButton,
   queryButton,
+  relaunchApp,
   renderApp,
   waitForIdle
 } from './support/render_app'
@@ -83,6 +85,17 @@ describe('a replaced note', () => {
     ])
   })
 
+  test('Undo of a deletion keeps the offer', async () => {
+    await openReplacedNote()
+    await pressButton('Delete treatment')
+
+    await pressButton('Undo')
+
+    expect(
+      screen.getByText(/^Another device replaced a note here/)
+    ).toBeVisible()
+  })
+
   test('Dismiss removes the offer', async () => {
     await openReplacedNote()
 
@@ -110,6 +123,24 @@ describe('an open form', () => {
       ...dose,
       notes: 'Vomited once. Called the vet'
     })
+
+    await pressButton('Save')
+    await pressButton(/^Heartgard Plus, Jan 5/)
+
+    expect(screen.getByText('Vomited once. Called the vet')).toBeVisible()
+  })
+
+  test('saving a draft over a later remote note keeps that note for restoring', async () => {
+    const services = await renderApp([dog, dose])
+    await openDose()
+    await enterText('Notes', 'Vomited once, then fine')
+    await advanceTime(500)
+    await relaunchApp(services)
+    await receiveRecord(services, {
+      ...dose,
+      notes: 'Vomited once. Called the vet'
+    })
+    await openDose()
 
     await pressButton('Save')
     await pressButton(/^Heartgard Plus, Jan 5/)

@@ -58,3 +58,19 @@ test('a dose a year overdue has a marker and its date instead of a bar', async (
   expect(queryShapes('earlier-marker')).toHaveLength(1)
   expect(screen.getByText('Was due Jan 10, 2026')).toBeVisible()
 })
+
+test('only the earlier doses on the axis are drawn', async () => {
+  await renderApp([dog, createDose(5), createDose(40), createDose(200)])
+
+  await openTab('Timeline')
+
+  expect(queryShapes('earlier-bar')).toHaveLength(1)
+})
+
+test('a 365-day product is marked as cut off at the right edge', async () => {
+  await renderApp([dog, createTreatment(dog.id, 'ProHeart 12', '2027-01-05')])
+
+  await openTab('Timeline')
+
+  expect(queryShapes('later-marker')).toHaveLength(1)
+})

@@ -26,9 +26,9 @@ export class FakeWidget implements Widget {
     return this.taps.subscribe(listener)
   }
 
-  /** Returns what the home screen shows at `timestamp`. */
-  getVisibleSnapshot(timestamp = Date.now()): WidgetSnapshot | undefined {
-    return this.entries.filter((entry) => entry.timestamp <= timestamp).at(-1)
+  /** Returns what the home screen shows now. */
+  getVisibleSnapshot(): WidgetSnapshot | undefined {
+    return this.entries.filter((entry) => entry.timestamp <= Date.now()).at(-1)
       ?.snapshot
   }
 

@@ -77,7 +77,7 @@ export function createNova(today: CalendarDate): DataRecord[] {
 }
 
 /** A cat who is Overdue and has no tick record. */
-export function createMiso(today: CalendarDate): DataRecord[] {
+function createMiso(today: CalendarDate): DataRecord[] {
   const pet = createPet({
     id: 'miso-e',
     name: 'Miso',

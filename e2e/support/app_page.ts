@@ -109,8 +109,10 @@ export class AppPage {
     return this.getButton(name).click()
   }
 
-  pressSave(): Promise<void> {
-    return this.pressButton(this.t('common.save'))
+  /** Waits first, because Save ignores what looks like the second half of a double tap. */
+  async pressSave(): Promise<void> {
+    await this.page.waitForTimeout(400)
+    await this.pressButton(this.t('common.save'))
   }
 
   openTab(tab: 'pets' | 'timeline' | 'settings'): Promise<void> {

@@ -16,6 +16,8 @@ export interface Draft {
   isNew: boolean
   /** Every value for a new treatment; only the changed ones for an edit. */
   changes: Partial<TreatmentFormValues>
+  /** The stored note that `changes.notes` started from. Sync may replace it. */
+  baseNotes?: string
 }
 
 export function isDraft(value: unknown): value is Draft {
@@ -29,7 +31,8 @@ export function isDraft(value: unknown): value is Draft {
       (isObject(product) && hasProductSnapshot(product))) &&
     (givenDate === undefined || isCalendarDate(givenDate)) &&
     isOptionalString(lotNumber) &&
-    isOptionalString(notes)
+    isOptionalString(notes) &&
+    isOptionalString(value.baseNotes)
   )
 }
 

@@ -1,4 +1,4 @@
-import { countCharacters, foldText } from './text'
+import { countTrimmedGraphemes, foldText } from './text'
 import { MAX_NOTES_LENGTH } from './treatment_form'
 
 export const NOTE_PHRASES = [
@@ -27,7 +27,7 @@ export function isPhraseUsed(notes: string, label: string): boolean {
 }
 
 export function fitsInNotes(notes: string): boolean {
-  return countCharacters(notes) <= MAX_NOTES_LENGTH
+  return countTrimmedGraphemes(notes) <= MAX_NOTES_LENGTH
 }
 
 /**

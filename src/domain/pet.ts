@@ -6,8 +6,8 @@ import { createTextSchema } from './validation'
 export const SPECIES = ['dog', 'cat'] as const
 export type Species = (typeof SPECIES)[number]
 
-export const MAX_PET_NAME_LENGTH = 40
-export const MAX_BREED_LENGTH = 60
+const MAX_PET_NAME_LENGTH = 40
+const MAX_BREED_LENGTH = 60
 
 export interface PetFields {
   name: string

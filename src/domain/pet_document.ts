@@ -98,3 +98,7 @@ export function upsertRecords<Item extends { id: string }>(
   const replacedIds = new Set(records.map((record) => record.id))
   return [...records, ...stored.filter(({ id }) => !replacedIds.has(id))]
 }
+
+export function hasAnyTreatment(histories: PetHistory[]): boolean {
+  return histories.some(({ treatments }) => treatments.length > 0)
+}

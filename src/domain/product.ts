@@ -10,7 +10,7 @@ export type CoverType = (typeof COVER_TYPES)[number]
 export type DosageForm = 'chew' | 'topical' | 'injection' | 'collar'
 
 export const MAX_PROTECTION_DAYS = 365
-export const MAX_PRODUCT_NAME_LENGTH = 60
+const MAX_PRODUCT_NAME_LENGTH = 60
 
 export interface Product {
   id: string

@@ -23,6 +23,8 @@ test('a dog product is never listed for a cat', () => {
 test.each<[Species, string, string]>([
   ['dog', 'SIMPARICA-trio', 'Simparica Trio'],
   ['dog', 'héart gard', 'Heartgard Plus'],
+  ['dog', 'frontline dog', 'Frontline Plus for Dogs'],
+  ['dog', 'Heartgard® Plus', 'Heartgard Plus'],
   ['dog', 'advocate', 'Advantage Multi for Dogs'],
   ['cat', 'spot on', 'Bravecto Topical for Cats']
 ])('for a %s, %j finds %s', (species, query, expected) => {

@@ -11,12 +11,13 @@ export interface ProductChoices {
 }
 
 function foldProductName(name: string): string {
-  return foldText(name).replace(/[\s\-\u2010-\u2015]/g, '')
+  return foldText(name).replace(/[\s\-\u2010-\u2015®™]/g, '')
 }
 
-function matchesQuery(product: Product, foldedQuery: string): boolean {
+/** Every word must occur in one name, so "frontline dog" finds its product. */
+function matchesQuery(product: Product, queryWords: string[]): boolean {
   return [product.name, ...(product.aliases ?? [])].some((name) =>
-    foldProductName(name).includes(foldedQuery)
+    queryWords.every((word) => foldProductName(name).includes(word))
   )
 }
 
@@ -26,11 +27,10 @@ export function searchProducts(
   { pet, treatments }: PetHistory,
   query: string
 ): ProductChoices {
-  const foldedQuery = foldProductName(query)
+  const queryWords = query.split(/\s+/).map(foldProductName)
   const matches = products.filter(
     (product) =>
-      product.species.includes(pet.species) &&
-      matchesQuery(product, foldedQuery)
+      product.species.includes(pet.species) && matchesQuery(product, queryWords)
   )
   const usedIds = listUsedProductIds(treatments)
   return {

@@ -6,8 +6,8 @@ export interface RecordMetadata<Kind extends string> {
   updatedAt: number
 }
 
-/** Returns a stamp that exceeds the previous one even if the clock went back. */
-export function createUpdateStamp(
+/** Returns a timestamp that exceeds the previous one even if the clock went back. */
+export function createUpdateTimestamp(
   timestamp: number,
   previous: { updatedAt: number } | undefined
 ): number {

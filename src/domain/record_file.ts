@@ -1,7 +1,7 @@
 import { isObject } from './data_record'
 
 /** The version of the stored and synced formats. See docs/data_formats.md. */
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 export type ParsedRecordFile<Item> =
   | { status: 'valid'; records: Item[]; invalidRecords: unknown[] }

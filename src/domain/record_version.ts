@@ -14,7 +14,7 @@ function serializeSortedFields(record: DataRecord): string {
 }
 
 function compareContents(left: DataRecord, right: DataRecord): number {
-  // At launch every record meets its own copy, which has the same field order.
+  // At launch every record is compared with its own copy, which has the same field order.
   if (JSON.stringify(left) === JSON.stringify(right)) return 0
   return compareStrings(
     serializeSortedFields(left),

@@ -17,6 +17,7 @@ const reminder: Reminder = {
   coverType: 'heartworm',
   expiryDate: '2027-01-13',
   fireAt: '2027-01-10T09:00:00',
+  timeZone: 'America/New_York',
   state: 'scheduled'
 }
 
@@ -68,6 +69,10 @@ test.each([
   ['2027-01-14T00:00:00', undefined]
 ])('at %s the state of a reminder is %s', (now, expected) => {
   expect(advanceReminders([reminder], now)[0]?.state).toBe(expected)
+})
+
+test('isReminder accepts a complete record', () => {
+  expect(isReminder(reminder)).toBe(true)
 })
 
 test.each(Object.keys(reminder))('isReminder rejects a null %s', (field) => {

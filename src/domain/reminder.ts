@@ -15,7 +15,7 @@ import { listCoverages, type Coverage } from './protection'
 import { compareStrings } from './text'
 
 /** iOS keeps 64 pending notifications and drops the rest without an error. */
-export const MAX_SCHEDULED_REMINDERS = 60
+const MAX_SCHEDULED_REMINDERS = 60
 const REMINDER_TIME = '09:00:00'
 const CATCH_UP_DELAY_SECONDS = 30
 const MAX_ZONE_DIFFERENCE_SECONDS = 26 * 3600

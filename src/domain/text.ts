@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 
 /** Returns the length that counters and validation use: graphemes after trimming. */
-export function countCharacters(text: string): number {
+export function countTrimmedGraphemes(text: string): number {
   return countGraphemes(text.trim())
 }
 

@@ -31,8 +31,8 @@ function getPosition(dayOffset: number): number {
 }
 
 /** A bar runs from the start of the given date to the end of the expiry date. */
-function createBar(treatment: Treatment, todayDay: number): TimelineBar {
-  const givenOffset = toEpochDay(treatment.givenDate) - todayDay
+function createBar(treatment: Treatment, todayEpochDay: number): TimelineBar {
+  const givenOffset = toEpochDay(treatment.givenDate) - todayEpochDay
   return {
     treatmentId: treatment.id,
     start: getPosition(givenOffset),
@@ -58,23 +58,23 @@ export function createTimelineRow(
   { coverType, treatment: currentTreatment }: Coverage,
   today: CalendarDate
 ): TimelineRow {
-  const todayDay = toEpochDay(today)
+  const todayEpochDay = toEpochDay(today)
   const earliestStart = getPosition(
     -TIMELINE_RADIUS_DAYS - MAX_PROTECTION_DAYS - 1
   )
-  const current = createBar(currentTreatment, todayDay)
+  const current = createBar(currentTreatment, todayEpochDay)
   const others: TimelineBar[] = []
   let next = current
 
   for (const treatment of treatments) {
-    const bar = createBar(treatment, todayDay)
+    const bar = createBar(treatment, todayEpochDay)
     if (bar.start < earliestStart) break
     if (
       treatment === currentTreatment ||
       !treatment.coversSnapshot.includes(coverType)
     )
       continue
-    // A bar stops where the next dose takes over, unless it outlasts that dose.
+    // A bar stops at the start of the next dose, unless it outlasts that dose.
     if (bar.end > next.start && bar.end <= next.end) bar.end = next.start
     if (bar.end <= bar.start) continue
     if (isOnAxis(bar)) others.unshift(bar)

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from './calendar_date'
 import type { CoverType, Product } from './product'
-import { createUpdateStamp, type RecordMetadata } from './record'
+import { createUpdateTimestamp, type RecordMetadata } from './record'
 
 /** The product's values when it was logged. Library edits do not change them. */
 export interface ProductSnapshot {
@@ -45,7 +45,7 @@ export function createTreatmentTombstone(
     kind: 'treatment',
     id: treatment.id,
     petId: treatment.petId,
-    updatedAt: createUpdateStamp(timestamp, treatment),
+    updatedAt: createUpdateTimestamp(timestamp, treatment),
     deleted: true
   }
 }

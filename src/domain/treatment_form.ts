@@ -4,7 +4,7 @@ import { trimOptionalText } from './text'
 import type { ProductSnapshot, Treatment, TreatmentFields } from './treatment'
 import { createTextSchema } from './validation'
 
-export const MAX_LOT_NUMBER_LENGTH = 30
+const MAX_LOT_NUMBER_LENGTH = 30
 export const MAX_NOTES_LENGTH = 500
 export const EARLIEST_GIVEN_DATE: CalendarDate = '1990-01-01'
 

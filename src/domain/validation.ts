@@ -1,5 +1,5 @@
 import { string, type StringSchema } from 'yup'
-import { countCharacters } from './text'
+import { countTrimmedGraphemes } from './text'
 
 /** The message of a failed schema test. Each code has a translation. */
 export type ValidationCode =
@@ -23,6 +23,6 @@ export function createTextSchema(
   return string()
     .trim()
     .test('length', tooLongCode, (text) => {
-      return countCharacters(text ?? '') <= maxLength
+      return countTrimmedGraphemes(text ?? '') <= maxLength
     })
 }

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../services/subscription'
 import type { AppStore } from '../store/app_store'
-import { refreshApp, refreshTime } from '../store/load_actions'
+import { refreshApp, refreshTime } from '../store/refresh_actions'
 
 const MILLISECONDS_PER_MINUTE = 60_000
 

@@ -1,8 +1,7 @@
-import { memoizeByIdentity } from '../domain/memoize'
 import type { Coverage } from '../domain/protection'
 import { getNotificationId, type PlannedReminder } from '../domain/reminder'
 import type { Language } from '../domain/settings'
-import { formatDateNear } from '../i18n/date_formats'
+import { formatDate, formatDateNear } from '../i18n/date_formats'
 import { getTranslator } from '../i18n/translator'
 import type { NotificationRequest } from '../services/notifier/notifier'
 
@@ -21,7 +20,7 @@ function createNotificationText(
   return {
     title: t(`notification.title.${coverType}`, {
       name,
-      date: formatDateNear(expiryDate, expiryDate, language)
+      date: formatDate(expiryDate, language, 'short')
     }),
     body: t('notification.body', {
       product: treatment.productNameSnapshot,
@@ -31,21 +30,23 @@ function createNotificationText(
 }
 
 /** Each log reconciles up to 60 reminders, and changes the coverages of one pet. */
-const getTextCache = memoizeByIdentity<Coverage, Map<string, NotificationText>>(
-  () => new Map()
-)
+const textCache = new WeakMap<
+  Coverage,
+  { key: string; text: NotificationText }
+>()
 
 export function createNotificationRequest(
   { pet, coverage, fireAt }: PlannedReminder,
   options: { language: Language; timeZone: string; hasSound: boolean }
 ): NotificationRequest {
   const { language, timeZone, hasSound } = options
-  const textCache = getTextCache(coverage)
-  const cacheKey = `${language} ${pet.name}`
+  const key = `${language} ${pet.name}`
+  const cached = textCache.get(coverage)
   const text =
-    textCache.get(cacheKey) ??
-    createNotificationText(coverage, pet.name, language)
-  textCache.set(cacheKey, text)
+    cached?.key === key
+      ? cached.text
+      : createNotificationText(coverage, pet.name, language)
+  textCache.set(coverage, { key, text })
   return {
     id: getNotificationId(pet.id, coverage.coverType),
     petId: pet.id,

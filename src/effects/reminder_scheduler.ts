@@ -1,10 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow'
+import type { LocalDateTime } from '../domain/calendar_date'
+import { hasAnyTreatment } from '../domain/pet_document'
+import type { CoverType } from '../domain/product'
 import { listCoverages } from '../domain/protection'
 import {
   advanceReminders,
   getNotificationId,
   markFiredBeforeTravel,
   planReminders,
+  type PlannedReminder,
   type Reminder
 } from '../domain/reminder'
 import type {
@@ -27,7 +31,7 @@ async function resolvePermission(
   const shouldRequest =
     permission === 'undetermined' &&
     settings.remindersOn &&
-    histories.some(({ treatments }) => treatments.length > 0)
+    hasAnyTreatment(histories)
   return shouldRequest ? notifier.requestPermission() : permission
 }
 
@@ -53,19 +57,8 @@ async function dismissOutdatedNotifications(store: AppStore): Promise<void> {
   }
 }
 
-function listFired(reminders: Reminder[]): Reminder[] {
+function listFiredReminders(reminders: Reminder[]): Reminder[] {
   return reminders.filter(({ state }) => state === 'fired')
-}
-
-function findScheduled(
-  reminders: Reminder[],
-  notificationId: string
-): Reminder | undefined {
-  return reminders.find(
-    ({ petId, coverType, state }) =>
-      state === 'scheduled' &&
-      getNotificationId(petId, coverType) === notificationId
-  )
 }
 
 async function cancelReminders(store: AppStore): Promise<void> {
@@ -73,88 +66,129 @@ async function cancelReminders(store: AppStore): Promise<void> {
   const { now } = clock.getLocalTime()
   await notifier.cancelAllNotifications()
   const reminders = advanceReminders(store.getState().reminders, now)
-  await saveReminders(store, listFired(reminders))
+  await saveReminders(store, listFiredReminders(reminders))
+}
+
+/** Resolves with whether every cancellation succeeded. */
+async function cancelStaleRequests(
+  store: AppStore,
+  pendingRequests: NotificationRequest[],
+  plan: PlannedReminder[],
+  now: LocalDateTime
+): Promise<boolean> {
+  const plannedIds = new Set(
+    plan.map(({ pet, coverage }) =>
+      getNotificationId(pet.id, coverage.coverType)
+    )
+  )
+  // A current notification whose time has come is about to be delivered.
+  const staleRequests = pendingRequests.filter(
+    (request) =>
+      !isCurrent(store.getState(), request) ||
+      (!plannedIds.has(request.id) && request.fireAt > now)
+  )
+  const results = await Promise.allSettled(
+    staleRequests.map(({ id }) =>
+      store.services.notifier.cancelNotification(id)
+    )
+  )
+  return results.every(({ status }) => status === 'fulfilled')
+}
+
+interface ScheduleResult {
+  /** The notification that is pending afterwards, if there is one. */
+  request: NotificationRequest | undefined
+  hasFailed: boolean
+}
+
+async function scheduleRequest(
+  store: AppStore,
+  request: NotificationRequest,
+  pendingRequest: NotificationRequest | undefined
+): Promise<ScheduleResult> {
+  if (shallow(pendingRequest, request)) return { request, hasFailed: false }
+  try {
+    const result = await store.services.notifier.scheduleNotification(request)
+    return {
+      request: result === 'scheduled' ? request : undefined,
+      hasFailed: false
+    }
+  } catch {
+    // A notification that failed to be replaced still fires.
+    const isStillPending = pendingRequest?.dueDate === request.dueDate
+    return {
+      request: isStillPending ? pendingRequest : undefined,
+      hasFailed: true
+    }
+  }
+}
+
+function toReminder(
+  { petId, dueDate, fireAt, timeZone }: NotificationRequest,
+  coverType: CoverType
+): Reminder {
+  return {
+    petId,
+    coverType,
+    expiryDate: dueDate,
+    fireAt,
+    timeZone,
+    state: 'scheduled'
+  }
 }
 
 /** Makes the pending list equal the plan. One failure does not stop the rest. */
 async function scheduleReminders(store: AppStore): Promise<void> {
   const { clock, notifier } = store.services
   const pendingRequests = await notifier.listPendingNotifications()
+  const pendingById = new Map(
+    pendingRequests.map((request) => [request.id, request])
+  )
   const state = store.getState()
   const { leadDays, language } = state.settings
   const { now, timeZone } = clock.getLocalTime()
   const reminders = markFiredBeforeTravel(
     advanceReminders(state.reminders, now),
-    pendingRequests.map(({ id }) => id),
+    [...pendingById.keys()],
     { now, timeZone }
   )
   const plan = planReminders(state.histories, reminders, { now, leadDays })
-  const plannedIds = plan.map(({ pet, coverage }) =>
-    getNotificationId(pet.id, coverage.coverType)
-  )
 
-  // A current notification whose time has come is about to be delivered.
-  const cancellations = pendingRequests
-    .filter(
-      (request) =>
-        !isCurrent(state, request) ||
-        (!plannedIds.includes(request.id) && request.fireAt > now)
-    )
-    .map((request) => notifier.cancelNotification(request.id))
-  const cancelResults = await Promise.allSettled(cancellations)
-
-  const pendingById = new Map(
-    pendingRequests.map((request) => [request.id, request])
+  const areCancelled = await cancelStaleRequests(
+    store,
+    pendingRequests,
+    plan,
+    now
   )
-  const scheduleResults = await Promise.allSettled(
-    plan.map(async (planned, index): Promise<Reminder[]> => {
+  const results = await Promise.all(
+    plan.map(async (planned, index) => {
       const hasSound = shouldPlaySound(plan, index)
       const request = createNotificationRequest(planned, {
         language,
         timeZone,
         hasSound
       })
-      if (!shallow(pendingById.get(request.id), request)) {
-        const result = await notifier.scheduleNotification(request)
-        if (result === 'denied') return []
-      }
-      const { pet, coverage, fireAt } = planned
-      const { coverType, expiryDate } = coverage
-      return [
-        {
-          petId: pet.id,
-          coverType,
-          expiryDate,
-          fireAt,
-          timeZone,
-          state: 'scheduled'
-        }
-      ]
+      const result = await scheduleRequest(
+        store,
+        request,
+        pendingById.get(request.id)
+      )
+      return { ...result, coverType: planned.coverage.coverType }
     })
   )
-
-  const scheduled = scheduleResults.flatMap((result) =>
-    result.status === 'fulfilled' ? result.value : []
-  )
-  // A notification that failed to be replaced still fires, so its record stays.
-  const unreplaced = plannedIds
-    .filter((_id, index) => scheduleResults[index]?.status === 'rejected')
-    .flatMap((id) => pendingById.get(id) ?? [])
-    .filter((request) => isCurrent(state, request))
-    .flatMap((request) => findScheduled(reminders, request.id) ?? [])
   await saveReminders(store, [
-    ...listFired(reminders),
-    ...scheduled,
-    ...unreplaced
+    ...listFiredReminders(reminders),
+    ...results.flatMap(({ request, coverType }) =>
+      request ? toReminder(request, coverType) : []
+    )
   ])
-  const rejection = [...cancelResults, ...scheduleResults].find(
-    (result) => result.status === 'rejected'
-  )
-  if (rejection) throw rejection.reason
+  if (!areCancelled || results.some(({ hasFailed }) => hasFailed)) {
+    throw new Error('The notifier rejected a request to schedule or cancel')
+  }
 }
 
 /** Idempotent. A failure shows as a banner with Retry. */
-export async function reconcileReminders(store: AppStore): Promise<void> {
+async function reconcileReminders(store: AppStore): Promise<void> {
   try {
     const notificationPermission = await resolvePermission(store)
     store.setState({ notificationPermission })

@@ -15,9 +15,10 @@ import { createTreatmentTombstone } from '../domain/treatment'
 import { getTreatmentFormValues } from '../domain/treatment_form'
 import { RETRY_DELAY_MILLISECONDS } from '../services/sync/sync_delays'
 import { INITIAL_CURSOR } from '../services/sync/sync_store'
-import { acceptDamagedData, refreshApp } from '../store/load_actions'
+import { acceptDamagedData } from '../store/load_actions'
 import { deletePet } from '../store/pet_actions'
 import { getPetKey } from '../store/record_storage'
+import { refreshApp } from '../store/refresh_actions'
 import { dismissReplacedNote, mergeRemoteRecords } from '../store/sync_actions'
 import { logTreatmentAgain, saveTreatment } from '../store/treatment_actions'
 
@@ -223,14 +224,14 @@ describe('a replaced note', () => {
       ['With food. Vomited']
     ],
     ['keeps no note that it showed', 'With food. Vomited', []]
-  ])('a saved form %s', async (_name, initialNotes, expectedTexts) => {
+  ])('a saved form %s', async (_name, baseNotes, expectedTexts) => {
     const device = await launchWithRemoteRecord(editDose('With food. Vomited'))
     await saveTreatment(device.store, {
       petId: dog.id,
       treatmentId: dose.id,
       values: getTreatmentFormValues(dose),
       changes: { notes: 'No reaction' },
-      initialNotes
+      baseNotes
     })
     const replacedNotes = await device.readReplacedNotes()
     expect(replacedNotes.map(({ notes }) => notes)).toEqual(expectedTexts)

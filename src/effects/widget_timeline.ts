@@ -50,7 +50,7 @@ function preventWrapping(text: string): string {
 }
 
 /**
- * Lists the entries that keep the widget right while the app is closed. The pet
+ * Lists the entries that keep the widget current while the app is closed. The pet
  * due next is the same on every day, because only a new record can change it.
  */
 export function createWidgetTimeline(inputs: TimelineInputs): WidgetEntry[] {

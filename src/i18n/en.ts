@@ -100,8 +100,8 @@ export const en = {
     searchPlaceholder: 'Note, product or lot',
     filterAll: 'All',
     filterNotes: 'With notes',
-    resultCount_one: '{{matchCount}} of {{count}} treatment',
-    resultCount_other: '{{matchCount}} of {{count}} treatments',
+    resultCount_one: '{{count}} of {{total}} treatments',
+    resultCount_other: '{{count}} of {{total}} treatments',
     noResultsTitle: 'No results',
     noResultsMessage:
       'Try another word from a note, a product or a lot number.',
@@ -124,7 +124,7 @@ export const en = {
     dateGiven: 'Date given',
     lotNumber: 'Lot number',
     protectsUntil: 'Protects until {{date}}',
-    protectedUntil: 'Protection ended {{date}}',
+    protectionEnded: 'Protection ended {{date}}',
     saved: 'Treatment saved',
     delete: 'Delete treatment',
     deleted: 'Treatment deleted',
@@ -386,6 +386,8 @@ export const en = {
       'That couldn’t be saved. Check that your device has free space, then try again.',
     petDeleted: 'This pet has been deleted.',
     productUnavailable: 'This product is no longer listed for this pet.',
+    storageUnreadable:
+      'That can’t be saved while some records are unreadable. Close Pawrasol and open it again.',
     settingsLinkFailed:
       'Settings didn’t open. Open the Settings app and look for Pawrasol.',
     loadTitle: 'Your records didn’t open',

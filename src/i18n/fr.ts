@@ -46,7 +46,7 @@ export const fr: Translation = {
     past: 'Échu le {{date}}',
     until: 'Jusqu’au {{date}}',
     ended: 'Échu le {{date}}',
-    nextPet: 'Ensuite : {{name}}, {{date}}'
+    nextPet: 'À venir : {{name}}, {{date}}'
   },
   summary: {
     overdue_one: '{{name}} : {{count}} jour de retard',
@@ -63,7 +63,7 @@ export const fr: Translation = {
     addPet: 'Nouvel animal',
     emptyTitle: 'Ajoutez votre premier animal',
     emptyMessage:
-      'Notez les doses contre les puces, les tiques et le ver du cœur, et sachez toujours ce qui vient ensuite.',
+      'Notez les doses contre les puces, les tiques et le ver du cœur, et ne manquez plus aucune échéance.',
     emptyAction: 'Ajouter un animal',
     privacy: 'Sans compte. Vos données restent à vous.'
   },
@@ -104,8 +104,8 @@ export const fr: Translation = {
     searchPlaceholder: 'Note, produit ou lot',
     filterAll: 'Tous',
     filterNotes: 'Avec note',
-    resultCount_one: '{{matchCount}} sur {{count}} traitement',
-    resultCount_other: '{{matchCount}} sur {{count}} traitements',
+    resultCount_one: '{{count}} traitement sur {{total}}',
+    resultCount_other: '{{count}} traitements sur {{total}}',
     noResultsTitle: 'Aucun résultat',
     noResultsMessage:
       'Essayez un autre mot d’une note, un produit ou un numéro de lot.',
@@ -129,7 +129,7 @@ export const fr: Translation = {
     dateGiven: 'Date de la dose',
     lotNumber: 'Numéro de lot',
     protectsUntil: 'Protège jusqu’au {{date}}',
-    protectedUntil: 'Protection terminée le {{date}}',
+    protectionEnded: 'Protection terminée le {{date}}',
     saved: 'Traitement enregistré',
     delete: 'Supprimer le traitement',
     deleted: 'Traitement supprimé',
@@ -181,8 +181,8 @@ export const fr: Translation = {
   },
   products: {
     search: {
-      dog: 'Chercher un produit pour chien',
-      cat: 'Chercher un produit pour chat'
+      dog: 'Produits pour chiens',
+      cat: 'Produits pour chats'
     },
     all: {
       dog: 'Tous les produits pour chiens',
@@ -211,12 +211,12 @@ export const fr: Translation = {
     p06: 'La notice indique 8 semaines pour la tique étoilée (États-Unis) et la tique brune du chien (Europe).',
     p11: 'Empêche le développement des œufs de puces, mais ne tue pas les puces adultes.',
     p16: 'Toxique pour les chats. Éloignez-les du chien tant que la zone traitée n’est pas sèche.',
-    p18: 'Ne protège que s’il est porté. Des bains ou baignades fréquents peuvent réduire sa durée.',
+    p18: 'Le collier ne protège que s’il est porté. Des bains ou baignades fréquents peuvent réduire sa durée.',
     p22: 'Les 60 jours suivent la notice américaine. Les boîtes européennes indiquent 12 semaines.',
     p23: 'La notice indique 8 semaines pour la tique américaine du chien (États-Unis) et pour toutes les tiques au Canada.',
     p24: 'La notice ne couvre qu’une espèce de tique.',
     p27: 'Frontline Combo, vendu en Europe, protège des tiques 2 semaines au plus.',
-    p28: 'Ne protège que s’il est porté.'
+    p28: 'Le collier ne protège que s’il est porté.'
   },
   timeline: {
     now: 'Auj.',
@@ -230,7 +230,7 @@ export const fr: Translation = {
     reminderTime: 'À 9 h',
     remindersOff: 'Désactivés',
     leadDays: 'Jours d’avance',
-    leadDaysHint: 'Quand prévenir',
+    leadDaysHint: 'Avant l’échéance',
     increaseDays: 'Ajouter un jour',
     decreaseDays: 'Retirer un jour',
     language: 'Langue',
@@ -348,7 +348,7 @@ export const fr: Translation = {
     advice: {
       title: 'La notice et le vétérinaire d’abord',
       detail:
-        'Pawrasol affiche ce que vous avez noté et ne donne aucun conseil de dosage.'
+        'Pawrasol affiche ce que vous avez noté et ne donne aucun conseil de posologie.'
     },
     products: {
       title: 'Les notices varient selon les pays',
@@ -374,7 +374,7 @@ export const fr: Translation = {
   },
   banners: {
     permissionDenied:
-      'Les rappels sont coupés, car Pawrasol n’a pas le droit d’envoyer des notifications.',
+      'Les rappels sont désactivés : les notifications ne sont pas autorisées.',
     widgetFailure: 'Le widget n’a pas pu être mis à jour.',
     reminderFailure: 'Vos rappels n’ont pas pu être mis à jour.',
     skippedRecords:
@@ -400,6 +400,8 @@ export const fr: Translation = {
       'Enregistrement impossible. Vérifiez qu’il reste de l’espace sur l’appareil, puis réessayez.',
     petDeleted: 'La fiche de cet animal a été supprimée.',
     productUnavailable: 'Ce produit n’est plus proposé pour cet animal.',
+    storageUnreadable:
+      'Enregistrement impossible tant que des données sont illisibles. Fermez Pawrasol et rouvrez-la.',
     settingsLinkFailed:
       'Impossible d’ouvrir Réglages. Ouvrez l’app Réglages et cherchez Pawrasol.',
     loadTitle: 'Impossible d’ouvrir vos données',

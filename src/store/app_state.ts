@@ -43,7 +43,7 @@ interface TimeState {
 }
 
 export interface AppState extends PetState, HouseholdState, TimeState {
-  /** `damaged`: storage answered, but the pets in it could not be read. */
+  /** `damaged`: the keys were listed, but the pets in it could not be read. */
   loadStatus: 'loading' | 'ready' | 'failed' | 'damaged'
   skippedRecordCount: number
   /** Increases on foreground and on Retry. Effects run again when it does. */

@@ -74,7 +74,7 @@ export function restoreUnlock(store: AppStore): Promise<RestoreResult> {
 
 /**
  * Records which pet is editable now, so that an older pet from sync does not
- * take its place. Call it inside `store.enqueue`, before such a pet is stored.
+ * become the editable one. Call it inside `store.enqueue`, before such a pet is stored.
  */
 export async function pinEditablePet(store: AppStore): Promise<void> {
   const state = store.getState()

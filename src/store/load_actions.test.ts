@@ -12,7 +12,9 @@ import {
   loadStoredData
 } from './load_actions'
 import { updatePet } from './pet_actions'
-import { getPetKey } from './record_storage'
+import { getPetKey, STORAGE_KEYS } from './record_storage'
+import { updateSettings } from './settings_actions'
+import { mergeRemoteRecords } from './sync_actions'
 
 const otherPet = createPet({ id: 'other' })
 const DOG_KEY = getPetKey(dog.id)
@@ -107,4 +109,28 @@ test('unavailable storage fails the load', async () => {
   const services = createTestServices([dog])
   services.storage.isUnavailable = true
   expect((await loadStore(services)).getState().loadStatus).toBe('failed')
+})
+
+test('a merge does not rewrite a pet key of a newer version', async () => {
+  const services = createTestServices([dog, otherPet])
+  const text = '{"version":2,"records":[]}'
+  services.storage.values.set(DOG_KEY, text)
+  await mergeRemoteRecords(await loadStore(services), [dog])
+  expect(services.storage.values.get(DOG_KEY)).toBe(text)
+})
+
+test('an action refuses to overwrite a key that could not be read', async () => {
+  const services = createTestServices([dog])
+  services.storage.shouldFailRead = (key) => key === STORAGE_KEYS.household
+  const store = await loadStore(services)
+  acceptDamagedData(store)
+  await expect(updateSettings(store, { theme: 'dark' })).rejects.toMatchObject({
+    code: 'storageUnreadable'
+  })
+})
+
+test('a malformed reminders key does not block an install without pets', async () => {
+  const services = createTestServices()
+  services.storage.values.set(STORAGE_KEYS.reminders, '{')
+  expect((await loadStore(services)).getState().loadStatus).toBe('ready')
 })

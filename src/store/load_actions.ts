@@ -14,7 +14,6 @@ import {
 import {
   deriveHouseholdState,
   derivePetState,
-  deriveTimeState,
   type AppState
 } from './app_state'
 import type { AppStore } from './app_store'
@@ -59,6 +58,9 @@ async function readPetDocuments({
 async function readStoredState(store: AppStore): Promise<Partial<AppState>> {
   const { recordStorage, services } = store
   const petState = derivePetState(await readPetDocuments(store))
+  const areAllPetsSkipped =
+    petState.histories.length === 0 &&
+    recordStorage.getReadReport().skippedCount > 0
   const [householdRecords, entitlements, reminders] = await Promise.all([
     recordStorage.readRecords(STORAGE_KEYS.household, isStoredHouseholdRecord),
     recordStorage.readRecords(STORAGE_KEYS.entitlement, isEntitlement),
@@ -66,15 +68,14 @@ async function readStoredState(store: AppStore): Promise<Partial<AppState>> {
     store.drafts.loadDrafts()
   ])
   const { skippedCount, hasReadFailure } = recordStorage.getReadReport()
-  const isDamaged =
-    hasReadFailure || (skippedCount > 0 && petState.histories.length === 0)
+
   return {
     ...petState,
     ...deriveHouseholdState(householdRecords, services.device.language),
     entitlement: entitlements[0] ?? LOCKED_ENTITLEMENT,
     reminders,
     skippedRecordCount: skippedCount,
-    loadStatus: isDamaged ? 'damaged' : 'ready'
+    loadStatus: hasReadFailure || areAllPetsSkipped ? 'damaged' : 'ready'
   }
 }
 
@@ -94,18 +95,4 @@ export function acceptDamagedData(store: AppStore): void {
 
 export function dismissSkippedRecords(store: AppStore): void {
   store.setState({ skippedRecordCount: 0 })
-}
-
-/** Reads the clock into the state, and returns that state. */
-export function refreshTime(store: AppStore): AppState {
-  store.setState(deriveTimeState(store.services.clock.getLocalTime()))
-  return store.getState()
-}
-
-/** Reads the clock and makes every effect run again. */
-export function refreshApp(store: AppStore): void {
-  store.setState(({ refreshCount }) => ({
-    ...deriveTimeState(store.services.clock.getLocalTime()),
-    refreshCount: refreshCount + 1
-  }))
 }

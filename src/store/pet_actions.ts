@@ -4,7 +4,7 @@ import {
   toPetFields,
   type PetFormValues
 } from '../domain/pet'
-import { createUpdateStamp, hasChangedFields } from '../domain/record'
+import { createUpdateTimestamp, hasChangedFields } from '../domain/record'
 import { createTreatmentTombstone } from '../domain/treatment'
 import { ActionError } from './action_error'
 import { findHistory } from './app_state'
@@ -49,7 +49,7 @@ export function updatePet(
     const { pet } = getEditableHistory(store, petId)
     const fields = toPetFields({ ...getPetFormValues(pet), ...changes })
     if (!hasChangedFields(pet, fields)) return
-    const updatedAt = createUpdateStamp(
+    const updatedAt = createUpdateTimestamp(
       store.services.clock.getTimestamp(),
       pet
     )
@@ -67,7 +67,7 @@ export function deletePet(store: AppStore, petId: string): Promise<void> {
       {
         kind: 'pet',
         id: petId,
-        updatedAt: createUpdateStamp(timestamp, history.pet),
+        updatedAt: createUpdateTimestamp(timestamp, history.pet),
         deleted: true
       },
       ...history.treatments.map((treatment) =>

@@ -7,7 +7,7 @@ import {
   type Product
 } from '../domain/product'
 import { findIdenticalProduct } from '../domain/product_search'
-import { createUpdateStamp } from '../domain/record'
+import { createUpdateTimestamp } from '../domain/record'
 import type { AppStore } from './app_store'
 import { commitHouseholdRecords } from './commit_records'
 
@@ -49,7 +49,7 @@ export function deleteCustomProduct(
       {
         kind: 'product',
         id: productId,
-        updatedAt: createUpdateStamp(timestamp, stored),
+        updatedAt: createUpdateTimestamp(timestamp, stored),
         deleted: true
       }
     ])

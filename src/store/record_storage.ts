@@ -1,6 +1,7 @@
 import { isId } from '../domain/data_record'
 import { parseRecordFile, serializeRecordFile } from '../domain/record_file'
 import type { KeyValueStorage } from '../services/storage/storage'
+import { ActionError } from './action_error'
 
 export const STORAGE_KEYS = {
   petIndex: 'pawrasol:pet-index',
@@ -57,10 +58,10 @@ export class RecordStorage {
   }
 
   getReadReport(): ReadReport {
-    return this.report
+    return { ...this.report }
   }
 
-  /** Returns true if the last read of `key` failed. */
+  /** Returns true if the last read of `key` failed or found a newer version. */
   isUnreadable(key: string): boolean {
     return this.unreadableKeys.has(key)
   }
@@ -77,8 +78,9 @@ export class RecordStorage {
       this.report.skippedCount += 1
       return []
     }
-    this.unreadableKeys.delete(key)
     const file = parseRecordFile(text, isValid)
+    if (file.status === 'newerVersion') this.unreadableKeys.add(key)
+    else this.unreadableKeys.delete(key)
     const invalidRecords =
       file.status === 'valid' ? file.invalidRecords : [{ unparsedText: text }]
     this.invalidRecordsByKey.set(key, invalidRecords)
@@ -86,9 +88,15 @@ export class RecordStorage {
     return file.status === 'valid' ? file.records : []
   }
 
-  writeRecords(key: string, records: readonly unknown[]): Promise<void> {
+  async writeRecords(key: string, records: readonly unknown[]): Promise<void> {
+    if (this.isUnreadable(key)) {
+      throw new ActionError(
+        'storageUnreadable',
+        `Writing key "${key}" would replace records that were not read`
+      )
+    }
     const invalidRecords = this.invalidRecordsByKey.get(key) ?? []
-    return this.storage.setItem(
+    await this.storage.setItem(
       key,
       serializeRecordFile(records.concat(invalidRecords))
     )

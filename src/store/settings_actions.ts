@@ -1,4 +1,4 @@
-import { createUpdateStamp, hasChangedFields } from '../domain/record'
+import { createUpdateTimestamp, hasChangedFields } from '../domain/record'
 import {
   DEFAULT_SETTINGS_RECORD,
   MAX_LEAD_DAYS,
@@ -19,7 +19,11 @@ async function commitSettings(
     DEFAULT_SETTINGS_RECORD
   const timestamp = store.services.clock.getTimestamp()
   await commitHouseholdRecords(store, [
-    { ...stored, ...changes, updatedAt: createUpdateStamp(timestamp, stored) }
+    {
+      ...stored,
+      ...changes,
+      updatedAt: createUpdateTimestamp(timestamp, stored)
+    }
   ])
 }
 

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid'
 import { findDose, findRepeatableProduct } from '../domain/history'
 import { updatePetDocument } from '../domain/pet_document'
-import { createUpdateStamp, hasChangedFields } from '../domain/record'
+import { createUpdateTimestamp, hasChangedFields } from '../domain/record'
 import type { ReplacedNote } from '../domain/replaced_note'
 import {
   createProductSnapshot,
@@ -17,8 +17,8 @@ import {
 import { ActionError } from './action_error'
 import type { AppStore } from './app_store'
 import { commitPetDocument, commitPetRecords } from './commit_records'
-import { refreshTime } from './load_actions'
 import { getEditableHistory } from './pet_access'
+import { refreshTime } from './refresh_actions'
 
 export interface TreatmentSubmission {
   petId: string
@@ -26,8 +26,8 @@ export interface TreatmentSubmission {
   values: TreatmentFormValues
   /** The values that the owner changed since the form opened. */
   changes: Partial<TreatmentFormValues>
-  /** The note when the form opened. Sync may have replaced it since. */
-  initialNotes?: string
+  /** The stored note that the owner last saw. Sync may have replaced it since. */
+  baseNotes?: string
 }
 
 async function commitNewTreatment(
@@ -52,9 +52,9 @@ async function commitNewTreatment(
 /** Returns the stored note if it arrived while the form was open. */
 function listUnseenNotes(
   { id, notes }: Treatment,
-  initialNotes: string | undefined
+  baseNotes: string | undefined
 ): ReplacedNote[] {
-  return notes && initialNotes !== undefined && notes !== initialNotes
+  return notes && baseNotes !== undefined && notes !== baseNotes
     ? [{ id: createUuid(), treatmentId: id, notes }]
     : []
 }
@@ -65,7 +65,7 @@ function listUnseenNotes(
  */
 export function saveTreatment(
   store: AppStore,
-  { petId, treatmentId, values, changes, initialNotes }: TreatmentSubmission
+  { petId, treatmentId, values, changes, baseNotes }: TreatmentSubmission
 ): Promise<void> {
   return store.enqueue(async () => {
     const history = getEditableHistory(store, petId)
@@ -85,7 +85,7 @@ export function saveTreatment(
     const timestamp = store.services.clock.getTimestamp()
     const replacedNotes = [
       ...history.replacedNotes,
-      ...listUnseenNotes(stored, initialNotes)
+      ...listUnseenNotes(stored, baseNotes)
     ]
     await commitPetDocument(
       store,
@@ -94,7 +94,7 @@ export function saveTreatment(
         {
           ...stored,
           ...fields,
-          updatedAt: createUpdateStamp(timestamp, stored)
+          updatedAt: createUpdateTimestamp(timestamp, stored)
         }
       ])
     )
@@ -144,17 +144,35 @@ export function deleteTreatment(
   })
 }
 
+/** `replacedNotes` holds the pet's replaced notes from before the deletion. */
 export function restoreTreatment(
   store: AppStore,
-  treatment: Treatment
+  treatment: Treatment,
+  replacedNotes: ReplacedNote[] = []
 ): Promise<void> {
   return store.enqueue(async () => {
-    const { tombstones } = getEditableHistory(store, treatment.petId)
-    const tombstone = tombstones.find(({ id }) => id === treatment.id)
+    const history = getEditableHistory(store, treatment.petId)
+    const tombstone = history.tombstones.find(({ id }) => id === treatment.id)
     if (!tombstone) return
     const timestamp = store.services.clock.getTimestamp()
-    await commitPetRecords(store, treatment.petId, [
-      { ...treatment, updatedAt: createUpdateStamp(timestamp, tombstone) }
-    ])
+    const restoredNotes = replacedNotes.filter(
+      ({ treatmentId }) => treatmentId === treatment.id
+    )
+    await commitPetDocument(
+      store,
+      treatment.petId,
+      updatePetDocument(
+        {
+          ...history,
+          replacedNotes: [...history.replacedNotes, ...restoredNotes]
+        },
+        [
+          {
+            ...treatment,
+            updatedAt: createUpdateTimestamp(timestamp, tombstone)
+          }
+        ]
+      )
+    )
   })
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import type { ReactTestInstance } from 'react-test-renderer'
 import type { FakeServices } from '../../dev/fakes/fake_services'
 import { storeUnlock } from '../../dev/sample_data/records'
 import { App } from '../../src/app'
@@ -62,8 +63,13 @@ export function queryButton(name: Name) {
   return screen.queryByRole('button', { name })
 }
 
+/** Presses without a position, as VoiceOver does, and does not wait. */
+export function pressElement(element: ReactTestInstance) {
+  fireEvent.press(element, { nativeEvent: {} })
+}
+
 export async function pressControl(role: string, name: Name) {
-  fireEvent.press(screen.getByRole(role, { name }))
+  pressElement(screen.getByRole(role, { name }))
   await waitForIdle()
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { dismissSkippedRecords, refreshApp } from '../../store/load_actions'
-import { useSystemSettingsLink } from '../hooks/use_action'
+import { dismissSkippedRecords } from '../../store/load_actions'
+import { refreshApp } from '../../store/refresh_actions'
 import { useAppState, useAppStore } from '../hooks/use_app_store'
 import { useLocale } from '../hooks/use_locale'
+import { useSystemSettingsLink } from '../hooks/use_system_settings_link'
 import { spacing } from '../theme/tokens'
 import { Notice } from './notice'
 

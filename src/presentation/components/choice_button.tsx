@@ -45,7 +45,7 @@ export function ChoiceButton({
       </AppText>
       {isCheckbox && (
         <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           color={isChecked ? 'primary' : 'inputBorder'}
           size={24}
         />

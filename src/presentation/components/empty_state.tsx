@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { IconName } from '../theme/icons'
 import { createStylesHook } from '../theme/theme'
 import { radii, spacing } from '../theme/tokens'
@@ -22,6 +22,7 @@ export function EmptyState({
   children
 }: EmptyStateProps): ReactElement {
   const styles = useStyles()
+  const { height } = useWindowDimensions()
   return (
     <View style={styles.container}>
       <View style={styles.picture}>
@@ -30,7 +31,7 @@ export function EmptyState({
             <Icon name={icon} color="onPrimaryContainer" size={36} />
           </View>
         ) : (
-          <ParasolIllustration width={264} />
+          <ParasolIllustration width={Math.min(264, height * 0.31)} />
         )}
       </View>
       <AppText

@@ -47,6 +47,7 @@ export function FormScreen({
         <Button
           label={submitLabel ?? t('common.save')}
           isBusy={form.isSubmitting}
+          shouldIgnoreDoubleTap
           onPress={form.submitForm}
         />
       </Footer>

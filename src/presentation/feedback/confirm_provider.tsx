@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode
@@ -18,7 +19,7 @@ import { radii, spacing } from '../theme/tokens'
 
 const MAX_DIALOG_WIDTH = 400
 
-interface Question {
+interface ConfirmOptions {
   title: string
   message: string
   confirmLabel: string
@@ -26,11 +27,11 @@ interface Question {
   isDestructive?: boolean
 }
 
-interface OpenQuestion extends Question {
+interface OpenDialog extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void
 }
 
-type Confirm = (question: Question) => Promise<boolean>
+type Confirm = (options: ConfirmOptions) => Promise<boolean>
 
 const ConfirmContext = createContext<Confirm | undefined>(undefined)
 
@@ -47,26 +48,30 @@ export function ConfirmProvider({
     MAX_DIALOG_WIDTH,
     useWindowDimensions().width - 2 * margin
   )
-  const [question, setQuestion] = useState<OpenQuestion>()
+  const [dialog, setDialog] = useState<OpenDialog>()
 
-  const confirm = useCallback<Confirm>((nextQuestion) => {
+  const confirm = useCallback<Confirm>((options) => {
     Keyboard.dismiss()
-    return new Promise((resolve) => setQuestion({ ...nextQuestion, resolve }))
+    return new Promise((resolve) => setDialog({ ...options, resolve }))
   }, [])
 
-  function answerQuestion(isConfirmed: boolean): void {
-    setQuestion(undefined)
-    question?.resolve(isConfirmed)
+  // A dialog that another one replaces counts as cancelled.
+  useEffect(() => () => dialog?.resolve(false), [dialog])
+
+  function closeDialog(isConfirmed: boolean): void {
+    setDialog(undefined)
+    dialog?.resolve(isConfirmed)
   }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && (
+      {dialog && (
         <Portal>
           <Modal
             visible
-            onDismiss={() => answerQuestion(false)}
+            dismissable={false}
+            onDismiss={() => closeDialog(false)}
             overlayAccessibilityLabel={t('common.close')}
             style={styles.overlay}
             contentContainerStyle={[styles.dialog, { width }]}
@@ -85,7 +90,7 @@ export function ConfirmProvider({
                   weight="semibold"
                   isCentered
                 >
-                  {question.title}
+                  {dialog.title}
                 </AppText>
               </SpokenGroup>
               <AppText
@@ -94,17 +99,18 @@ export function ConfirmProvider({
                 isCentered
                 style={styles.message}
               >
-                {question.message}
+                {dialog.message}
               </AppText>
               <Button
-                variant={question.isDestructive ? 'danger' : 'primary'}
-                label={question.confirmLabel}
-                onPress={() => answerQuestion(true)}
+                variant={dialog.isDestructive ? 'danger' : 'primary'}
+                label={dialog.confirmLabel}
+                shouldIgnoreDoubleTap
+                onPress={() => closeDialog(true)}
               />
               <Button
                 variant="text"
-                label={question.cancelLabel ?? t('common.cancel')}
-                onPress={() => answerQuestion(false)}
+                label={dialog.cancelLabel ?? t('common.cancel')}
+                onPress={() => closeDialog(false)}
               />
             </ScrollView>
           </Modal>

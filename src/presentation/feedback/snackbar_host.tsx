@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { AppText } from '../components/app_text'
@@ -78,6 +78,7 @@ function SnackbarView({
               key={label}
               variant="inverse"
               label={label}
+              shouldIgnoreDoubleTap
               onPress={() => {
                 hideSnackbar(id)
                 onPress()
@@ -102,13 +103,11 @@ export function SnackbarHost(): ReactElement | null {
   const snackbar = useVisibleSnackbar()
   const { hideSnackbar } = useSnackbar()
   const isFocused = useIsFocused()
-  const displayedId = useRef<number>(undefined)
 
   // A snackbar closes with the page that showed it, so that a stale Undo cannot
   // appear later.
   useEffect(() => {
-    if (isFocused) displayedId.current = snackbar?.id
-    else if (displayedId.current) hideSnackbar(displayedId.current)
+    if (isFocused && snackbar) return () => hideSnackbar(snackbar.id)
   }, [isFocused, snackbar, hideSnackbar])
 
   return isFocused && snackbar ? (

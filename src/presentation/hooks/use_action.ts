@@ -1,7 +1,6 @@
 import { ActionError } from '../../store/action_error'
 import { useSnackbar } from '../feedback/snackbar_provider'
 import { useOpenUnlockSheet } from '../unlock/use_unlock_gate'
-import { useServices } from './use_app_store'
 import { useLocale } from './use_locale'
 
 type ErrorHandler = (error: unknown, retry: () => void) => string | undefined
@@ -33,16 +32,5 @@ export function useAction(): (action: () => Promise<unknown>) => Promise<void> {
       const message = handleError(error, () => runAction(action))
       if (message) showSnackbar({ message, isError: true })
     }
-  }
-}
-
-export function useSystemSettingsLink(): () => void {
-  const { device } = useServices()
-  const { showSnackbar } = useSnackbar()
-  const { t } = useLocale()
-  return () => {
-    device.openSystemSettings().catch(() => {
-      showSnackbar({ message: t('errors.settingsLinkFailed'), isError: true })
-    })
   }
 }

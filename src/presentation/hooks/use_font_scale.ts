@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react'
 
-const MAX_ROW_LAYOUT_FONT_SCALE = 1.3
+export const MAX_ROW_LAYOUT_FONT_SCALE = 1.3
 
 export interface TextScale {
   /** The system's text size multiplier, after any limit. */

@@ -58,7 +58,9 @@ export function useForm<Values extends FormikValues>({
 
   return {
     values: formik.values,
-    setValue: (field, value) => void formik.setFieldValue(field, value),
+    // `setFieldValue` would delete the key for undefined, which hides the change.
+    setValue: (field, value) =>
+      void formik.setValues((values) => ({ ...values, [field]: value })),
     resetValues: (values) => formik.resetForm({ values }),
     getFieldError(field) {
       const code = errors?.[field] as ValidationCode | undefined

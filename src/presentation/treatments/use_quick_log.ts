@@ -18,7 +18,7 @@ interface QuickLog {
   logAgain: LogAgain
   /**
    * The histories before the log, while its snackbar shows. Pages take their
-   * order and buttons from these, so a second tap cannot hit another dose.
+   * order and buttons from these, so a second tap cannot log another dose.
    */
   pinnedHistories: PetHistory[] | undefined
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { findDose } from '../../domain/history'
 import type { PetHistory } from '../../domain/pet_document'
 import { findProduct } from '../../domain/product'
@@ -46,10 +46,12 @@ export function useTreatmentForm(
   const runAction = useAction()
   const { showSnackbar } = useSnackbar()
   const today = useAppState((state) => state.today)
-  const [{ original, newTreatmentId, initialValues, draft }] = useState(() =>
+  const [session, setSession] = useState(() =>
     createTreatmentFormSession(store, history, editedId)
   )
-  const [hasDraft, setHasDraft] = useState(draft !== undefined)
+  const { original, newTreatmentId, initialValues, draftValues, baseNotes } =
+    session
+  const [hasDraft, setHasDraft] = useState(draftValues !== undefined)
   const [isDeleting, setIsDeleting] = useState(false)
   const isClosing = useRef(false)
 
@@ -60,7 +62,7 @@ export function useTreatmentForm(
   const isNew = stored === undefined
 
   const form = useForm({
-    initialValues: { ...initialValues, ...draft?.changes },
+    initialValues: draftValues ?? initialValues,
     schema: createTreatmentFormSchema(today, initialValues.givenDate),
     onSubmit: submitTreatment
   })
@@ -71,7 +73,8 @@ export function useTreatmentForm(
   useEffect(() => {
     if (isClosing.current || isDeleting) return
     const changes = isNew ? values : getChangedFields(initialValues, values)
-    if (isChanged) store.drafts.setDraft({ petId, treatmentId, isNew, changes })
+    if (isChanged)
+      store.drafts.setDraft({ petId, treatmentId, isNew, changes, baseNotes })
     else store.drafts.removeDraft(treatmentId)
   }, [
     store,
@@ -80,9 +83,25 @@ export function useTreatmentForm(
     isNew,
     isChanged,
     isDeleting,
+    baseNotes,
     initialValues,
     values
   ])
+
+  // An untouched new form starts again when the date changes, so it is dated today.
+  const restartIfUntouched = useEffectEvent(() => {
+    if (original || isChanged) return
+    const nextSession = createTreatmentFormSession(store, history, undefined)
+    setSession(nextSession)
+    form.resetValues(nextSession.initialValues)
+  })
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.today !== previous.today) restartIfUntouched()
+      }),
+    [store]
+  )
 
   function removeDraft(): void {
     isClosing.current = true
@@ -123,7 +142,7 @@ export function useTreatmentForm(
       petId,
       treatmentId,
       values: submitted,
-      initialNotes: initialValues.notes,
+      baseNotes,
       changes
     })
     closeForm()
@@ -141,7 +160,9 @@ export function useTreatmentForm(
     closeForm()
     if (!deleted) return
     const undoDelete = (): void =>
-      void runAction(() => restoreTreatment(store, deleted))
+      void runAction(() =>
+        restoreTreatment(store, deleted, history.replacedNotes)
+      )
     showSnackbar({
       message: t('treatment.deleted'),
       actions: [{ label: t('common.undo'), onPress: undoDelete }]

@@ -15,7 +15,7 @@ const MARGINS = {
 }
 
 /** expo-print never settles if its web process is terminated. */
-function limitDuration<Result>(promise: Promise<Result>): Promise<Result> {
+function applyTimeout<Result>(promise: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () =>
@@ -35,7 +35,7 @@ export const iosPdfExporter: PdfExporter = {
     const exportsDirectory = new Directory(Paths.cache, 'exports')
     if (exportsDirectory.exists) exportsDirectory.delete()
 
-    const { uri } = await limitDuration(
+    const { uri } = await applyTimeout(
       printToFileAsync({ html, ...paperSize, margins: MARGINS })
     )
     // The web view does not reload an unchanged URI, so each export has its own directory.

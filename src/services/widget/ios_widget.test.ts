@@ -147,12 +147,12 @@ describe('the thumbnail', () => {
     expect([...mockFileUris]).toEqual([])
   })
 
-  test('the entries go without it while the photo is missing', async () => {
+  test('the entries omit photoUri while the photo is missing', async () => {
     const [entry] = await writeTimeline([createPetEntry('missing')])
     expect(entry.props.photoUri).toBe('')
   })
 
-  test('the entries go without it if resizing fails', async () => {
+  test('the entries omit photoUri if resizing fails', async () => {
     mockCreateResizedJpeg.mockRejectedValue(new Error('Invalid JPEG'))
     const [entry] = await writeTimeline([createPetEntry('photo')])
     expect(entry.props.photoUri).toBe('')

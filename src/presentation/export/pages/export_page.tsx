@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react'
-import type { PetHistory } from '../../../domain/pet_document'
+import { hasAnyTreatment, type PetHistory } from '../../../domain/pet_document'
 import { sortBySoonestDue } from '../../../domain/protection'
 import { findHistory } from '../../../store/app_state'
 import { Button } from '../../components/button'
@@ -48,9 +48,7 @@ function UnlockedExport({
   const selected = useAppState((state) => findHistory(state, petId))
   const exported = useMemo((): PetHistory[] => {
     const selection = selected ? [selected] : histories
-    return selection.some(({ treatments }) => treatments.length > 0)
-      ? selection
-      : []
+    return hasAnyTreatment(selection) ? selection : []
   }, [selected, histories])
   const pdf = useReportPdf(exported, selected?.pet.name ?? t('export.allPets'))
 

@@ -14,11 +14,18 @@ import { PetHeading } from '../../components/pet_heading'
 import { Touchable } from '../../components/touchable'
 import { useAppState, useStatusOptions } from '../../hooks/use_app_store'
 import { useCoverageLabels } from '../../hooks/use_coverage_labels'
+import {
+  MAX_ROW_LAYOUT_FONT_SCALE,
+  useFontScale
+} from '../../hooks/use_font_scale'
 import { useLocale } from '../../hooks/use_locale'
 import { useColors } from '../../theme/theme'
 import { spacing } from '../../theme/tokens'
 import { PetCardFooter, type PetCardProps } from './pet_card_footer'
 import { ProtectionMeter } from './protection_meter'
+
+/** Fits the longest label on one line, which keeps the three meters level. */
+const HEARTWORM_LABEL_WIDTH = 100
 
 export function PetCard(props: PetCardProps): ReactElement {
   const { pet, treatments } = props.history
@@ -29,6 +36,8 @@ export function PetCard(props: PetCardProps): ReactElement {
   const status = getPetStatus(treatments, useStatusOptions())
   const isEditable = useAppState((state) => canEditPet(state, pet.id))
   const readOnlyText = isEditable ? undefined : t('unlock.readOnly')
+  const heartwormWidth =
+    HEARTWORM_LABEL_WIDTH * Math.min(useFontScale(), MAX_ROW_LAYOUT_FONT_SCALE)
   const covers = COVER_TYPES.map((coverType) => ({
     coverType,
     ...getLabels(coverType, findCoverage(treatments, coverType))
@@ -69,7 +78,13 @@ export function PetCard(props: PetCardProps): ReactElement {
         {/* The key stops a recycled card from animating between two pets. */}
         <AdaptiveRow key={pet.id} style={styles.covers}>
           {covers.map((cover) => (
-            <RowFill key={cover.coverType} style={styles.cover}>
+            <RowFill
+              key={cover.coverType}
+              style={[
+                styles.cover,
+                cover.coverType === 'heartworm' && { minWidth: heartwormWidth }
+              ]}
+            >
               <CoverLabel coverType={cover.coverType} />
               <ProtectionMeter
                 status={cover.status}

@@ -5,33 +5,41 @@ import type { PhotoSource } from '../../../services/photos/photos'
 import { Button, IconButton } from '../../components/button'
 import { Notice } from '../../components/notice'
 import { PetAvatar } from '../../components/pet_avatar'
-import { useSystemSettingsLink } from '../../hooks/use_action'
 import { useServices } from '../../hooks/use_app_store'
 import { useLocale } from '../../hooks/use_locale'
+import { useSystemSettingsLink } from '../../hooks/use_system_settings_link'
 import { createStylesHook } from '../../theme/theme'
 import { spacing } from '../../theme/tokens'
 
 interface PhotoPickerProps {
   pet: Pick<Pet, 'id' | 'species' | 'photoAttachmentId'>
   onChange: (attachmentId: string | undefined) => void
+  /** Reports the time between the tap and the stored photo. */
+  onBusyChange: (isBusy: boolean) => void
 }
 
-export function PhotoPicker({ pet, onChange }: PhotoPickerProps): ReactElement {
+export function PhotoPicker({
+  pet,
+  onChange,
+  onBusyChange
+}: PhotoPickerProps): ReactElement {
   const { t } = useLocale()
   const styles = useStyles()
   const { photos } = useServices()
   const openSystemSettings = useSystemSettingsLink()
-  const [problem, setProblem] = useState<'denied' | 'failed'>()
+  const [pickError, setPickError] = useState<'denied' | 'failed'>()
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
-    setProblem(undefined)
+    setPickError(undefined)
+    onBusyChange(true)
     try {
       const result = await photos.pickPhoto(source)
       if (result.status === 'picked') onChange(result.attachmentId)
-      if (result.status === 'denied') setProblem('denied')
+      if (result.status === 'denied') setPickError('denied')
     } catch {
-      setProblem('failed')
+      setPickError('failed')
     }
+    onBusyChange(false)
   }
 
   const hasPhoto = pet.photoAttachmentId !== undefined
@@ -64,7 +72,7 @@ export function PhotoPicker({ pet, onChange }: PhotoPickerProps): ReactElement {
           onPress={() => pickPhoto('library')}
         />
       </View>
-      {problem === 'denied' && (
+      {pickError === 'denied' && (
         <Notice
           tone="warning"
           icon="camera-off"
@@ -74,7 +82,7 @@ export function PhotoPicker({ pet, onChange }: PhotoPickerProps): ReactElement {
           ]}
         />
       )}
-      {problem === 'failed' && (
+      {pickError === 'failed' && (
         <Notice tone="error" message={t('petEditor.photoFailed')} />
       )}
     </>

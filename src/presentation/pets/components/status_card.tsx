@@ -53,7 +53,7 @@ function StatusRow({ coverType, coverage }: StatusRowProps): ReactElement {
               </AppText>
             </RowFill>
             {coverage && (
-              <AppText size="caption" color="textSecondary">
+              <AppText size="caption" color={`${status}Text`}>
                 {daysText}
               </AppText>
             )}
@@ -84,5 +84,5 @@ export function StatusCard({
 
 const styles = StyleSheet.create({
   details: { gap: 3 },
-  captions: { alignItems: 'flex-start', gap: spacing.xs }
+  captions: { alignItems: 'flex-start', gap: spacing.sm }
 })

@@ -36,6 +36,7 @@ export function PetEditorPage({
   const history = usePetHistory(route.params.petId)
   const [petId] = useState(() => history?.pet.id ?? createUuid())
   const [initialValues] = useState(() => getPetFormValues(history?.pet))
+  const [isPhotoPending, setIsPhotoPending] = useState(false)
   const registerPhoto = useUnsavedPhotoCleanup(petId)
   const form = useForm({
     initialValues,
@@ -75,10 +76,14 @@ export function PetEditorPage({
   return (
     <FormScreen
       title={t(history ? 'petEditor.editTitle' : 'petEditor.addTitle')}
-      form={form}
+      form={{ ...form, isSubmitting: form.isSubmitting || isPhotoPending }}
     >
       <Card>
-        <PhotoPicker pet={{ ...values, id: petId }} onChange={changePhoto} />
+        <PhotoPicker
+          pet={{ ...values, id: petId }}
+          onChange={changePhoto}
+          onBusyChange={setIsPhotoPending}
+        />
         <TextField
           label={t('petEditor.name')}
           value={values.name}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SyncStatus } from '../../../services/sync/sync_status'
-import { refreshApp } from '../../../store/load_actions'
+import { refreshApp } from '../../../store/refresh_actions'
 import { acceptAccountChange } from '../../../store/sync_actions'
 import { Button } from '../../components/button'
 import { ListRow } from '../../components/list_row'

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { hasAnyTreatment } from '../../../domain/pet_document'
 import { sortBySoonestDue } from '../../../domain/protection'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
@@ -33,13 +34,10 @@ function NoTreatments(): ReactElement {
 export function TimelinePage(): ReactElement {
   const { t } = useLocale()
   const histories = useAppState((state) => state.histories)
-  const hasTreatments = histories.some(
-    ({ treatments }) => treatments.length > 0
-  )
 
   return (
     <Screen title={t('tabs.timeline')}>
-      {hasTreatments ? (
+      {hasAnyTreatment(histories) ? (
         <>
           <TimelineAxis />
           <PageList

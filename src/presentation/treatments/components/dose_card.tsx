@@ -97,7 +97,7 @@ function ExpiryPreview({
         <Notice
           tone="neutral"
           icon="shield-outline"
-          message={t('treatment.protectedUntil', { date })}
+          message={t('treatment.protectionEnded', { date })}
         />
       )}
       {labelNote && (

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, type TextInput } from 'react-native'
-import { countCharacters } from '../../../domain/text'
+import { countTrimmedGraphemes } from '../../../domain/text'
 import { MAX_NOTES_LENGTH } from '../../../domain/treatment_form'
 import { AppText } from '../../components/app_text'
 import { TextField } from '../../components/text_field'
@@ -32,7 +32,7 @@ export function NotesField({
   const inputRef = useRef<TextInput>(null)
   // Controlled only after a chip, until the owner moves the cursor or types.
   const [selection, setSelection] = useState<{ start: number; end: number }>()
-  const count = countCharacters(notes)
+  const count = countTrimmedGraphemes(notes)
   const excessCount = count - MAX_NOTES_LENGTH
 
   function appendText(nextNotes: string): void {

@@ -58,6 +58,7 @@ export function PhraseChips({
             key={label}
             icon="plus"
             label={label}
+            shouldIgnoreDoubleTap
             accessibilityHint={t('notes.phraseHint')}
             disabled={!fitsInNotes(notesWithPhrase)}
             onPress={() => onAppend(notesWithPhrase)}

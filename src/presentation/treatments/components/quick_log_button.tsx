@@ -31,6 +31,7 @@ export function QuickLogButton({
         name: pet.name
       })}
       disabled={isLogged}
+      shouldIgnoreDoubleTap
       onPress={() => onLog(pet.id, productId)}
     />
   )

@@ -30,8 +30,8 @@ export function HistorySearchPage({
   )
   const hasQuery = query.trim() !== ''
   const countText = t('history.resultCount', {
-    matchCount: matches.length,
-    count: treatments.length
+    count: matches.length,
+    total: treatments.length
   })
   useAnnouncement(hasQuery || isNotesOnly ? countText : undefined)
 

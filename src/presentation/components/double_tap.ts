@@ -1,0 +1,20 @@
+import type { GestureResponderEvent } from 'react-native'
+
+const MAX_INTERVAL_MILLISECONDS = 350
+const MAX_DISTANCE = 24
+
+let lastTap = { timestamp: -Infinity, x: 0, y: 0 }
+
+/** Records a tap, and returns whether it repeats the previous one, on any control. */
+export function recordTap({ nativeEvent }: GestureResponderEvent): boolean {
+  const tap = {
+    timestamp: Date.now(),
+    x: nativeEvent.pageX,
+    y: nativeEvent.pageY
+  }
+  const isDoubleTap =
+    Math.abs(tap.timestamp - lastTap.timestamp) <= MAX_INTERVAL_MILLISECONDS &&
+    Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) <= MAX_DISTANCE
+  lastTap = tap
+  return isDoubleTap
+}
