@@ -24,7 +24,8 @@ export default defineConfig({
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
-    env: { BROWSER: 'none' },
+    // CI stops the file watcher, whose reload badge would show in screenshots.
+    env: { BROWSER: 'none', CI: '1' },
     // The first request for the bundle compiles it.
     url: `http://localhost:${PORT}/index.tsx.bundle?platform=web&dev=true`,
     reuseExistingServer: !process.env.CI,

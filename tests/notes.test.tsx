@@ -195,6 +195,15 @@ describe('the limit', () => {
     ).toBeVisible()
   })
 
+  test('near the limit, the field shows the remaining count', async () => {
+    await renderApp([dog, createDose(5)])
+    await openDose()
+
+    await enterText('Notes', 'a'.repeat(488))
+
+    expect(screen.getByText('12 characters left')).toBeVisible()
+  })
+
   test('VoiceOver announces the excess', async () => {
     const { screenReader } = await renderApp([dog, createDose(5)])
     await openDose()

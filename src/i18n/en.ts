@@ -156,6 +156,8 @@ export const en = {
       'Another device replaced a note here. Open the treatment to restore it.',
     restore: 'Restore',
     phraseHint: 'Adds these words to the note',
+    remaining_one: '{{count}} character left',
+    remaining_other: '{{count}} characters left',
     excess_one: 'Remove {{count}} character to save. Nothing has been cut.',
     excess_other: 'Remove {{count}} characters to save. Nothing has been cut.'
   },

@@ -161,6 +161,8 @@ export const fr: Translation = {
       'Un autre appareil a remplacé une note. Ouvrez le traitement pour la récupérer.',
     restore: 'Récupérer',
     phraseHint: 'Ajoute ces mots à la note',
+    remaining_one: '{{count}} caractère restant',
+    remaining_other: '{{count}} caractères restants',
     excess_one:
       'Retirez {{count}} caractère pour enregistrer. Rien n’a été coupé.',
     excess_other:
@@ -191,7 +193,7 @@ export const fr: Translation = {
     used: 'Déjà donnés à {{name}}',
     aliases: 'Autre nom : {{names}}',
     custom: 'Autre produit',
-    customHint: 'Recopiez les informations de la notice.',
+    customHint: 'Recopiez les valeurs de la notice.',
     noResultsTitle: 'Aucun produit trouvé',
     noResultsMessage: {
       dog: 'Seuls les produits pour chiens sont proposés. Vérifiez la notice, puis touchez « Autre produit ».',
@@ -292,7 +294,7 @@ export const fr: Translation = {
     thanks: 'Déverrouillé. Merci !',
     thanksDetail: 'Tout ceci est à vous, pour de bon.',
     continue: 'Continuer',
-    open: 'Tout déverrouiller',
+    open: 'Tout débloquer',
     purchase: 'Achat',
     freeVersion: 'Version gratuite. Acheter ou restaurer',
     readOnly: 'Lecture seule',

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next'
+import type { CalendarDate } from '../../domain/calendar_date'
 import type { PetHistory } from '../../domain/pet_document'
 import { COVER_TYPES } from '../../domain/product'
 import {
@@ -20,6 +21,7 @@ export interface ReportOptions extends StatusOptions {
 
 interface ReportContext extends ReportOptions {
   t: TFunction
+  formatCellDate(date: CalendarDate): string
 }
 
 /** The width of each column, in percent. */
@@ -34,6 +36,18 @@ const HISTORY_COLUMNS = {
 type ColumnName = keyof typeof SUMMARY_COLUMNS | keyof typeof HISTORY_COLUMNS
 
 const EMPTY_CELL = '–'
+
+/** Caches each date, because a long history repeats them and formatting is slow. */
+function createDateFormatter(
+  language: Language
+): (date: CalendarDate) => string {
+  const textsByDate = new Map<CalendarDate, string>()
+  return (date) => {
+    const text = textsByDate.get(date) ?? formatDate(date, language)
+    textsByDate.set(date, text)
+    return text
+  }
+}
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`)
@@ -66,7 +80,7 @@ function renderSummary(
   { pet, treatments }: PetHistory,
   context: ReportContext
 ): string {
-  const { t, language } = context
+  const { t, formatCellDate } = context
   const rows = COVER_TYPES.map((coverType) => {
     const coverage = findCoverage(treatments, coverType)
     const status = getCoverageStatus(coverage, context)
@@ -74,7 +88,7 @@ function renderSummary(
     return renderRow(
       [
         t(`coverType.${coverType}`),
-        coverage ? formatDate(coverage.expiryDate, language) : EMPTY_CELL,
+        coverage ? formatCellDate(coverage.expiryDate) : EMPTY_CELL,
         t(`status.${status}`),
         coverage?.treatment.productNameSnapshot ?? EMPTY_CELL
       ],
@@ -91,16 +105,16 @@ function renderSummary(
 
 function renderHistoryRow(
   { treatment, notes, isContinuation }: ReportRow,
-  { t, language }: ReportContext
+  { t, formatCellDate }: ReportContext
 ): string {
   if (isContinuation)
     return renderRow([t('report.continued'), '', '', notes, ''])
   return renderRow([
-    formatDate(treatment.givenDate, language),
+    formatCellDate(treatment.givenDate),
     treatment.productNameSnapshot,
     treatment.lotNumber ?? EMPTY_CELL,
     notes || EMPTY_CELL,
-    formatDate(getExpiryDate(treatment), language)
+    formatCellDate(getExpiryDate(treatment))
   ])
 }
 
@@ -135,7 +149,11 @@ export function createReportHtml(
 ): string {
   const { language, today } = options
   const t = getTranslator(language)
-  const context = { ...options, t }
+  const context = {
+    ...options,
+    t,
+    formatCellDate: createDateFormatter(language)
+  }
   const treated = histories.filter(({ treatments }) => treatments.length > 0)
   const untreated = histories.filter(
     ({ treatments }) => treatments.length === 0

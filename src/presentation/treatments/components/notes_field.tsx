@@ -66,6 +66,12 @@ export function NotesField({
             ? t('notes.excess', { count: excessCount })
             : undefined
         }
+        // In a long note the counter is out of view, and this line is beside the caret.
+        hint={
+          count >= WARNING_LENGTH
+            ? t('notes.remaining', { count: MAX_NOTES_LENGTH - count })
+            : undefined
+        }
         placeholder={t('notes.placeholder')}
         value={notes}
         selection={selection}
