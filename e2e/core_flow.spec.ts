@@ -47,7 +47,7 @@ test('a double tap on a card logs one dose and leaves the next card alone', asyn
 }) => {
   await app.openApp('household')
 
-  await app.getButton('Log again today').dblclick()
+  await app.doubleTapButton('Log again today')
 
   await expect(app.getText('Logged today')).toHaveCount(1)
   await expect(app.getText('Biscuit is due in 2 days')).toBeVisible()
@@ -59,7 +59,7 @@ test('a double tap on "Log treatment" does not save the form that it opens', asy
   await app.openApp('household')
   await app.openPet('Miso')
 
-  await app.getButton('Log treatment').dblclick({ delay: 20 })
+  await app.doubleTapButton('Log treatment')
 
   await expect(app.getField('Notes')).toBeVisible()
   await expect(app.getText('Treatment saved')).toHaveCount(0)
@@ -69,7 +69,7 @@ test('a double tap on a chip adds one phrase', async ({ app }) => {
   await app.openApp('household')
   await app.openForm()
 
-  await app.getButton('With food').dblclick({ delay: 20 })
+  await app.doubleTapButton('With food')
 
   await expect(app.getField('Notes')).toHaveValue('With food')
 })

@@ -52,6 +52,7 @@ export const TREATMENT_STATES: Record<string, ScreenState> = {
     reachState: (app) => app.openForm()
   },
   form_near_limit: {
+    isScreen: true,
     reachState: (app) => enterNotes(app, LONG_NOTE.slice(0, 488))
   },
   form_over_limit: {
@@ -61,7 +62,10 @@ export const TREATMENT_STATES: Record<string, ScreenState> = {
       await app.pressSave()
     }
   },
-  form_unbroken_note: { reachState: (app) => enterNotes(app, 'W'.repeat(500)) },
+  form_unbroken_note: {
+    isScreen: true,
+    reachState: (app) => enterNotes(app, 'W'.repeat(500))
+  },
   form_save_failed: {
     scenario: 'save_failed',
     async reachState(app) {

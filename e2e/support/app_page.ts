@@ -109,6 +109,15 @@ export class AppPage {
     return this.getButton(name).click()
   }
 
+  /** Pauses the page's clock, so that a slow machine cannot separate the two taps. */
+  async doubleTapButton(name: string): Promise<void> {
+    const button = this.getButton(name)
+    await button.hover()
+    await this.page.clock.pauseAt(START_TIME.getTime() + 600_000)
+    await button.dblclick({ delay: 20 })
+    await this.page.clock.resume()
+  }
+
   /** Waits first, because Save ignores what looks like the second half of a double tap. */
   async pressSave(): Promise<void> {
     await this.page.waitForTimeout(400)

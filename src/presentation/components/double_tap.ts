@@ -6,9 +6,13 @@ const MAX_DISTANCE = 24
 let lastTap = { timestamp: -Infinity, x: 0, y: 0 }
 
 /** Records a tap, and returns whether it repeats the previous one, on any control. */
-export function recordTap({ nativeEvent }: GestureResponderEvent): boolean {
+export function recordTap({
+  nativeEvent,
+  timeStamp
+}: GestureResponderEvent): boolean {
   const tap = {
-    timestamp: Date.now(),
+    // The time of the touch: rendering after the first tap delays this handler.
+    timestamp: timeStamp,
     x: nativeEvent.pageX,
     y: nativeEvent.pageY
   }
