@@ -124,3 +124,21 @@ test.describe('with the largest text, in French, on the smallest phone', () => {
     expect(await app.listClippedText()).toEqual([])
   })
 })
+
+test('search results survive typing that outpaces a slow device', async ({
+  app,
+  page
+}) => {
+  await app.openApp('household')
+  await app.openPet()
+  await app.pressButton('Search history')
+  const devTools = await page.context().newCDPSession(page)
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 })
+
+  for (let count = 0; count < 12; count++) {
+    await app.getField('Search history').fill('')
+    await app.getField('Search history').fill('vomit')
+  }
+
+  await expect(app.getText('2 of 8 treatments')).toBeVisible()
+})

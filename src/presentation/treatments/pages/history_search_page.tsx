@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { searchHistory } from '../../../domain/history_search'
 import { AppText } from '../../components/app_text'
@@ -20,10 +20,8 @@ export function HistorySearchPage({
   history: { pet, treatments }
 }: PetPageProps<'HistorySearch'>): ReactElement {
   const { t } = useLocale()
-  const [inputText, setInputText] = useState('')
+  const [query, setQuery] = useState('')
   const [isNotesOnly, setIsNotesOnly] = useState(false)
-  // The field updates first, and the rows follow when typing allows.
-  const query = useDeferredValue(inputText)
   const matches = useMemo(
     () => searchHistory(treatments, { query, isNotesOnly }),
     [treatments, query, isNotesOnly]
@@ -36,7 +34,7 @@ export function HistorySearchPage({
   useAnnouncement(hasQuery || isNotesOnly ? countText : undefined)
 
   function clearFilters(): void {
-    setInputText('')
+    setQuery('')
     setIsNotesOnly(false)
   }
 
@@ -45,9 +43,9 @@ export function HistorySearchPage({
       <SearchField
         label={t('history.search')}
         placeholder={t('history.searchPlaceholder')}
-        value={inputText}
+        value={query}
         autoFocus
-        onChangeText={setInputText}
+        onChangeText={setQuery}
       />
       <SplitRow style={styles.filterRow}>
         <View role="radiogroup" style={styles.chips}>
