@@ -1,14 +1,12 @@
 import { useEffect, useRef } from 'react'
-import { findHistory } from '../../store/app_state'
+import { deleteUnusedPhotos } from '../../store/photo_actions'
 import { useAppStore } from '../hooks/use_app_store'
 
 /**
  * Returns a function that registers a picked photo. When the editor closes,
- * the registered photos that the stored pet does not use are deleted.
+ * the registered photos that were not saved are deleted.
  */
-export function useUnsavedPhotoCleanup(
-  petId: string
-): (attachmentId: string) => void {
+export function useUnsavedPhotoCleanup(): (attachmentId: string) => void {
   const store = useAppStore()
   const pickedIdsRef = useRef<string[]>([])
 
@@ -16,16 +14,9 @@ export function useUnsavedPhotoCleanup(
     const pickedIds = pickedIdsRef.current
     return () => {
       // Queued, so that a save in progress completes first.
-      void store.enqueue(() => {
-        const savedId = findHistory(store.getState(), petId)?.pet
-          .photoAttachmentId
-        const unusedIds = pickedIds.filter((id) => id !== savedId)
-        return Promise.allSettled(
-          unusedIds.map((id) => store.services.photos.deletePhoto(id))
-        )
-      })
+      void store.enqueue(() => deleteUnusedPhotos(store, pickedIds))
     }
-  }, [store, petId])
+  }, [store])
 
   return (attachmentId) => pickedIdsRef.current.push(attachmentId)
 }

@@ -37,7 +37,7 @@ export function PetEditorPage({
   const [petId] = useState(() => history?.pet.id ?? createUuid())
   const [initialValues] = useState(() => getPetFormValues(history?.pet))
   const [isPhotoPending, setIsPhotoPending] = useState(false)
-  const registerPhoto = useUnsavedPhotoCleanup(petId)
+  const registerPhoto = useUnsavedPhotoCleanup()
   const form = useForm({
     initialValues,
     schema: petFormSchema,
