@@ -57,9 +57,11 @@ export function createWidgetTimeline(inputs: TimelineInputs): WidgetEntry[] {
   const { histories, entitlement, today, timeZone } = inputs
   const { language, leadDays } = inputs.settings
   const t = getTranslator(language)
-  const days = getTimelineDays(today, timeZone)
   const createSingleEntry = (snapshot: WidgetSnapshot): WidgetEntry[] =>
-    days.slice(0, 1).map((day) => ({ timestamp: day.startTimestamp, snapshot }))
+    listLocalDays(today, 1, timeZone).map((day) => ({
+      timestamp: day.startTimestamp,
+      snapshot
+    }))
 
   if (!entitlement.unlocked) {
     return createSingleEntry({
@@ -118,6 +120,7 @@ export function createWidgetTimeline(inputs: TimelineInputs): WidgetEntry[] {
     return { state: status, pet, title, detail, link }
   }
 
+  const days = getTimelineDays(today, timeZone)
   return days.map((day) => ({
     timestamp: day.startTimestamp,
     snapshot: day === days.at(-1) ? lastSnapshot : createSnapshot(day.date)
