@@ -10,7 +10,7 @@ import { createTreatmentTombstone } from './treatment'
 
 /**
  * Deletes the doses that another device wrote before it learned of the pet's
- * deletion. The stamps derive from the records, so all devices agree on them.
+ * deletion. The timestamps derive from the records, so all devices agree on them.
  */
 function deleteOrphanedTreatments(document: PetDocument): PetDocument {
   const { pet, treatments } = document

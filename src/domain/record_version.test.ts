@@ -9,12 +9,12 @@ test('a later edit wins over a deletion', () => {
   expect(isNewerVersion({ ...dose, updatedAt: 11 }, tombstone)).toBe(true)
 })
 
-test('on equal stamps a deletion wins', () => {
+test('on equal timestamps a deletion wins', () => {
   expect(isNewerVersion(tombstone, dose)).toBe(true)
   expect(isNewerVersion(dose, tombstone)).toBe(false)
 })
 
-test('on equal stamps exactly one of two edits wins', () => {
+test('on equal timestamps exactly one of two edits wins', () => {
   const left = { ...dose, notes: 'With food' }
   const right = { ...dose, lotNumber: '007' }
   expect(isNewerVersion(left, right)).toBe(!isNewerVersion(right, left))

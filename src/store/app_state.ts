@@ -43,7 +43,7 @@ interface TimeState {
 }
 
 export interface AppState extends PetState, HouseholdState, TimeState {
-  /** `damaged`: the keys were listed, but the pets in it could not be read. */
+  /** `damaged`: a key could not be read, or every stored pet was skipped. */
   loadStatus: 'loading' | 'ready' | 'failed' | 'damaged'
   skippedRecordCount: number
   /** Increases on foreground and on Retry. Effects run again when it does. */

@@ -155,7 +155,7 @@ test('deleteTreatment stores a tombstone without text', async () => {
   )
 })
 
-test('restoreTreatment stores the note again, with a stamp after the tombstone', async () => {
+test('restoreTreatment stores the note again, with a timestamp after the tombstone', async () => {
   const { services, store } = await loadDevice()
   await deleteTreatment(store, dog.id, dose.id)
   await restoreTreatment(store, dose)

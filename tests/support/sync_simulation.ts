@@ -21,7 +21,7 @@ import { createDose, dog, loadStore } from './test_device'
 
 const DEVICE_NAMES = ['phone', 'tablet', 'spare']
 const STEP_COUNT = 60
-/** Two devices often share a skew, so that stamps tie. */
+/** Two devices often share a skew, so that timestamps tie. */
 const SKEWS_MILLISECONDS = [0, 0, 0, 1, -5000, 3_600_000, -86_400_000]
 const DELAYS_MILLISECONDS = [0, 0, 500, 2000, 4000]
 const FINAL_ROUND_MILLISECONDS = 10_000

@@ -14,7 +14,7 @@ export function getPhotoFile(attachmentId: string): File {
 /** Encodes a JPEG in the cache directory. The library can return HEIC. */
 export async function createResizedJpeg(
   uri: string,
-  size: { width: number } | { height: number }
+  size: { width: number }
 ): Promise<File> {
   const image = await ImageManipulator.manipulate(uri)
     .resize(size)

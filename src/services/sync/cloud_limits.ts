@@ -8,7 +8,7 @@ export const MAX_RECORD_FILE_BYTES = 32 * 1024 * 1024
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024
 /** In UTF-16 units of JSON. A note of 500 family emoji has 5,500. */
 export const MAX_RECORD_LENGTH = 64 * 1024
-/** The range of `Date`. It keeps the stamp of the next edit a safe integer. */
+/** The range of `Date`. It keeps the timestamp of the next edit a safe integer. */
 const MAX_UPDATED_AT = 8.64e15
 
 const RESERVED_PRODUCT_IDS = new Set(

@@ -224,7 +224,7 @@ describe.each([
 test.each([
   ['is oversized', createDose(2, { notes: 'x'.repeat(MAX_RECORD_LENGTH) })],
   [
-    'has no later safe stamp',
+    'has no later safe timestamp',
     createDose(2, { updatedAt: Number.MAX_SAFE_INTEGER })
   ],
   ['has the id of its pet', createDose(2, { id: dog.id })],

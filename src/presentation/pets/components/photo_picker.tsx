@@ -14,7 +14,7 @@ import { spacing } from '../../theme/tokens'
 interface PhotoPickerProps {
   pet: Pick<Pet, 'id' | 'species' | 'photoAttachmentId'>
   onChange: (attachmentId: string | undefined) => void
-  /** Reports the time between the tap and the stored photo. */
+  /** Receives true from the tap until the pick has ended. */
   onBusyChange: (isBusy: boolean) => void
 }
 
